@@ -1,0 +1,74 @@
+import pg from 'pg';
+
+// Left to itself, pg turns a date into midnight in the host's zone.
+pg.types.setTypeParser(pg.types.builtins.DATE, date => date);
+pg.types.setTypeParser(pg.types.builtins.INT8, Number);
+
+const camelCase = name => name.replace(/_(.)/g, (_, letter) => letter.toUpperCase());
+
+// Naming a statement lets each connection parse and plan it once.
+const statements = new Map();
+const statementFor = text => {
+  if (!statements.has(text)) statements.set(text, { name: `statement_${statements.size}` });
+  return statements.get(text);
+};
+
+/** Each method takes a `sql` template. Rows come back with camelCase keys. */
+const queriesOn = connection => {
+  const many = async ({ text, values }) => {
+    const statement = statementFor(text);
+    const { rows, fields } = await connection.query({
+      name: statement.name,
+      text,
+      values,
+      rowMode: 'array',
+    });
+    statement.keys ??= fields.map(field => camelCase(field.name));
+    return rows.map(cells => {
+      const row = {};
+      statement.keys.forEach((key, column) => (row[key] = cells[column]));
+      return row;
+    });
+  };
+  return {
+    many,
+    /** The first row, or null. */
+    one: async query => (await many(query))[0] ?? null,
+    /** The number of rows changed. */
+    run: async ({ text, values }) =>
+      (await connection.query({ name: statementFor(text).name, text, values })).rowCount,
+  };
+};
+
+export const openDatabase = (connectionString, log) => {
+  const pool = new pg.Pool({
+    connectionString,
+    max: 10,
+    connectionTimeoutMillis: 10_000,
+    statement_timeout: 15_000,
+    idle_in_transaction_session_timeout: 30_000,
+    keepAlive: true,
+  });
+  const reportLoss = err => log.warn({ err }, 'database connection lost');
+  // The pool watches idle connections only; one lost in use would otherwise crash the process.
+  pool.on('connect', connection => connection.on('error', reportLoss));
+  pool.on('error', reportLoss);
+
+  const transaction = async work => {
+    const connection = await pool.connect();
+    let brokenBy;
+    try {
+      await connection.query('BEGIN');
+      const result = await work(queriesOn(connection));
+      await connection.query('COMMIT');
+      return result;
+    } catch (error) {
+      await connection.query('ROLLBACK').catch(failure => (brokenBy = failure));
+      throw error;
+    } finally {
+      connection.release(brokenBy);
+    }
+  };
+
+  return { ...queriesOn(pool), transaction, pool, close: () => pool.end() };
+};

@@ -1,0 +1,32 @@
+import appointments from './appointments/index.js';
+import auth from './auth/index.js';
+import availability from './availability/index.js';
+import content from './content/index.js';
+import infrastructure from './infrastructure/index.js';
+import notifications from './notifications/index.js';
+import privacy from './privacy/index.js';
+import psychologists from './psychologists/index.js';
+import rooms from './rooms/index.js';
+import series from './series/index.js';
+import wellbeing from './wellbeing/index.js';
+
+/**
+ * A feature may offer:
+ * - `routes(router, services)`
+ * - `sockets`: see http/sockets.js
+ * - `tasks`: queued jobs, as `{ name: (services, payload, helpers) }`
+ * - `sweeps`: functions of `services` that run each minute, in the order of this list
+ */
+export const features = [
+  infrastructure,
+  auth,
+  psychologists,
+  appointments,
+  series,
+  availability,
+  rooms,
+  wellbeing,
+  content,
+  privacy,
+  notifications,
+];

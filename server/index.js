@@ -1,0 +1,24 @@
+import { fileURLToPath } from 'node:url';
+import closeWithGrace from 'close-with-grace';
+import { createApp } from './app.js';
+import { createLog } from './infrastructure/log.js';
+import { startJobs } from './jobs.js';
+import { listen } from './listen.js';
+import { openServices } from './services.js';
+import { settingsOrExit } from './settings.js';
+
+const settings = settingsOrExit(process.env);
+const log = createLog('info');
+const services = await openServices({ settings, log });
+const server = await listen(
+  createApp(services, fileURLToPath(new URL('../dist/web', import.meta.url))),
+  services,
+);
+const jobs = await startJobs(services);
+log.info({ port: server.port }, 'listening');
+
+closeWithGrace({ delay: 20_000, logger: log }, async ({ err }) => {
+  if (err) log.fatal({ err }, 'stopping after an unexpected error');
+  await Promise.all([server.close(), jobs.stop()]);
+  await services.close();
+});

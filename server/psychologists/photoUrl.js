@@ -1,0 +1,1 @@
+export const photoUrl = photoId => (photoId ? `/photos/${photoId}` : null);
