@@ -1,0 +1,4 @@
+import { phonePorts } from './native/ports.js';
+import { registerPhoneApp } from './native/registerPhoneApp.jsx';
+
+registerPhoneApp(phonePorts);

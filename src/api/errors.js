@@ -1,0 +1,29 @@
+import { i18n } from '../config/i18n.js';
+import { showToast } from '../store/toast.js';
+
+/** `code` is the server's error code, or 'offline' when the server did not answer. */
+export class ApiError extends Error {
+  constructor({ code, message = code, status, fields, retryAfter }) {
+    super(message);
+    Object.assign(this, { code, status, fields, retryAfter });
+  }
+}
+
+const describeWait = seconds =>
+  seconds < 90
+    ? i18n.t('common.seconds', { count: seconds })
+    : i18n.t('common.minutes', { count: Math.ceil(seconds / 60) });
+
+/** Any error, in words for the user. */
+export const describeError = ({ code, retryAfter }) =>
+  i18n.t([`errors.${code}`, 'errors.server_error'], {
+    wait: retryAfter && describeWait(retryAfter),
+  });
+
+export const showError = error => showToast(describeError(error), { tone: 'danger' });
+
+/** A field's problem code, such as 'too_long:80', in words for the user. */
+export const describeProblem = problem => {
+  const [code, limit] = problem.split(':');
+  return i18n.t([`problems.${code}`, 'problems.invalid'], { limit });
+};

@@ -1,0 +1,8 @@
+import { Ionicons } from '@react-native-vector-icons/ionicons/static';
+import { useColors } from '../../theme/index.js';
+
+const Icon = ({ name, size = 20, color = 'text' }) => (
+  <Ionicons aria-hidden name={name} size={size} color={useColors()[color]} />
+);
+
+export default Icon;

@@ -1,0 +1,24 @@
+import Row from './Row.jsx';
+import Stack from './Stack.jsx';
+import Text from './Text.jsx';
+
+const Section = ({ title, hint, action, children, ...props }) => (
+  <Stack {...props}>
+    <Row>
+      <Stack gap="xs" grow>
+        <Text variant="subheading" heading={2}>
+          {title}
+        </Text>
+        {hint && (
+          <Text variant="small" color="secondary">
+            {hint}
+          </Text>
+        )}
+      </Stack>
+      {action}
+    </Row>
+    {children}
+  </Stack>
+);
+
+export default Section;

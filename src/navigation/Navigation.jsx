@@ -1,0 +1,74 @@
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import { Suspense, useMemo, useState } from 'react';
+import { View } from 'react-native';
+import Toast from '../components/layout/Toast.jsx';
+import { useWideWindow } from '../hooks/useWideWindow.js';
+import { ports } from '../ports/index.js';
+import { useAccount } from '../store/account.js';
+import { useCurtain } from '../store/curtain.js';
+import { themedStyles, useColors } from '../theme/index.js';
+import { useAudience } from './audiences.js';
+import { LINKS, overlaysFor, SCREENS, tabsFor } from './screenMap.js';
+import ScreenStack from './ScreenStack.jsx';
+import SideRail from './SideRail.jsx';
+
+const placeOf = state => {
+  const tabs = state?.routes.find(route => route.name === 'Tabs')?.state;
+  return {
+    tab: tabs?.routes[tabs.index ?? 0].name,
+    immersive: SCREENS.find(({ name }) => name === state?.routes[state.index].name)?.immersive,
+  };
+};
+
+const Navigation = () => {
+  const styles = useStyles();
+  const { page } = useColors();
+  const audience = useAudience();
+  const userId = useAccount(account => account.user?.id);
+  const hidden = useCurtain(curtain => curtain.drawn);
+  const container = useNavigationContainerRef();
+  const [place, setPlace] = useState({});
+  const notePlace = () => setPlace(placeOf(container.getRootState()));
+
+  const linking = useMemo(() => ({ prefixes: ['alento://', ports.serverUrl], config: LINKS }), []);
+  const theme = useMemo(
+    () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: page } }),
+    [page],
+  );
+  const tabs = tabsFor(audience);
+  const showsRail = useWideWindow() && tabs.length > 0 && !place.immersive;
+
+  return (
+    // The window's title stays "Alento": a shared browser's history should not tell where one went.
+    <NavigationContainer
+      ref={container}
+      linking={linking}
+      theme={theme}
+      documentTitle={{ enabled: false }}
+      onReady={notePlace}
+      onStateChange={notePlace}
+    >
+      <View style={[styles.window, hidden && styles.hidden]}>
+        {showsRail && <SideRail tabs={tabs} current={place.tab ?? tabs[0].name} />}
+        <ScreenStack audience={audience} userId={userId} />
+      </View>
+      {overlaysFor(audience).map(({ component: Overlay }, index) => (
+        <Suspense key={`${userId} ${index}`}>
+          <Overlay />
+        </Suspense>
+      ))}
+      <Toast />
+    </NavigationContainer>
+  );
+};
+
+const useStyles = themedStyles(colors => ({
+  window: { flex: 1, flexDirection: 'row', backgroundColor: colors.page },
+  hidden: { display: 'none' },
+}));
+
+export default Navigation;

@@ -1,0 +1,79 @@
+// The signed-in user's records on this device, each sealed under a key of that user's own.
+import { ports } from '../ports/index.js';
+
+/** Records whose names start with this exist nowhere else, so they outlive an expired sign-in. */
+export const UNSENT = 'unsent/';
+
+const keyName = userId => `vault-key.${userId}`;
+
+let owner = null;
+// One task at a time: a slow write must not land after a later one, or after the wipe.
+let lastTask = Promise.resolve();
+
+const inTurn = task => {
+  const taskOwner = owner;
+  if (!taskOwner) return Promise.reject(new Error('Nobody is signed in.'));
+  const result = lastTask.then(() => task(taskOwner));
+  lastTask = Promise.allSettled([result]);
+  return result;
+};
+
+const pathsUnder = async prefix =>
+  (await ports.storage.getAllKeys()).filter(path => path.startsWith(prefix));
+const unseal = async (key, sealed) =>
+  sealed === null ? null : JSON.parse(await ports.cipher.open(key, sealed));
+
+const keyOf = async userId => {
+  const stored = await ports.secureStore.get(keyName(userId));
+  if (stored) return stored;
+  // Records whose key is gone can never be opened again.
+  await ports.storage.removeMany(await pathsUnder(`${userId}/`));
+  const key = ports.cipher.newKey();
+  await ports.secureStore.set(keyName(userId), key);
+  return key;
+};
+
+export const vault = {
+  openFor: async userId => {
+    if (owner?.userId !== userId) owner = userId ? { userId, key: await keyOf(userId) } : null;
+  },
+
+  read: name =>
+    inTurn(async ({ userId, key }) =>
+      unseal(key, await ports.storage.getItem(`${userId}/${name}`)),
+    ),
+
+  /** The values of all records whose names start with the prefix. */
+  readAll: prefix =>
+    inTurn(async ({ userId, key }) => {
+      const records = await ports.storage.getMany(await pathsUnder(`${userId}/${prefix}`));
+      return Promise.all(
+        Object.values(records)
+          .filter(Boolean)
+          .map(sealed => unseal(key, sealed)),
+      );
+    }),
+
+  write: (name, value) =>
+    inTurn(async ({ userId, key }) =>
+      ports.storage.setItem(
+        `${userId}/${name}`,
+        await ports.cipher.seal(key, JSON.stringify(value)),
+      ),
+    ),
+
+  remove: name => inTurn(({ userId }) => ports.storage.removeItem(`${userId}/${name}`)),
+
+  /** Closes the vault at once, then removes its records and their key. */
+  wipe: async ({ keepUnsent }) => {
+    if (!owner) return;
+    const wiping = inTurn(async ({ userId }) => {
+      const paths = await pathsUnder(`${userId}/`);
+      const kept = keepUnsent ? await pathsUnder(`${userId}/${UNSENT}`) : [];
+      if (kept.length === 0) await ports.secureStore.remove(keyName(userId));
+      await ports.storage.removeMany(paths.filter(path => !kept.includes(path)));
+    });
+    owner = null;
+    await wiping;
+  },
+};

@@ -1,0 +1,4 @@
+import { openBrowserApp } from './openBrowserApp.jsx';
+import { browserPorts } from './ports.js';
+
+openBrowserApp(browserPorts);

@@ -1,0 +1,12 @@
+import { createRoot } from 'react-dom/client';
+import App from '../src/App.jsx';
+import { i18n } from '../src/config/i18n.js';
+import './fonts.css';
+import './page.css';
+
+export const openBrowserApp = ports => {
+  i18n.on('languageChanged', language => (document.documentElement.lang = language));
+  // Only a fresh page can fetch a part of the app that failed to load, or that a release replaced.
+  const restart = () => location.assign('/app/');
+  createRoot(document.getElementById('root')).render(<App ports={ports} onRestart={restart} />);
+};
