@@ -1,0 +1,30 @@
+import { userSchema } from '@alento/domain/schemas/users.js';
+import { configure, fireEvent, render, screen } from '@testing-library/react-native';
+import App from '../../../src/App.jsx';
+import { installPorts } from '../../../src/ports/index.js';
+import { beginSignIn, restoreSignIn, unloadSignIn } from '../../../src/store/account.js';
+
+// A screen's first visit compiles it, which is slow on a busy machine.
+configure({ asyncUtilTimeout: 30_000 });
+
+const WINDOW = {
+  frame: { x: 0, y: 0, width: 390, height: 844 },
+  insets: { top: 47, right: 0, bottom: 34, left: 0 },
+};
+
+/** Renders the whole app on a device from createDevice, first signing it in `as` a person if given. */
+export const openApp = async (device, { as: person } = {}) => {
+  if (person) {
+    installPorts(device);
+    await restoreSignIn();
+    await beginSignIn({ ...person, user: person.role ? userSchema.parse(person) : null });
+    await unloadSignIn();
+  }
+  return render(<App ports={device} windowMetrics={WINDOW} />);
+};
+
+export const tap = async (name, role = 'button') =>
+  fireEvent.press(await screen.findByRole(role, { name }));
+export const type = async (label, text) =>
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+export const sees = text => screen.findAllByText(text);

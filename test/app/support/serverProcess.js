@@ -1,0 +1,14 @@
+// Jest's React Native environment cannot host the server, so it runs here and takes orders.
+import { startTestServer } from '../../support/testServer.js';
+
+const server = await startTestServer();
+
+process.on('message', async ({ id, method, args }) => {
+  try {
+    process.send({ id, result: await server[method](...args) });
+  } catch (error) {
+    process.send({ id, error: error.stack });
+  }
+});
+process.on('disconnect', () => process.exit());
+process.send({ url: server.url });
