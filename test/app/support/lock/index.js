@@ -1,1 +1,4 @@
-export const lockPorts = () => ({});
+export const lockPorts = () => ({
+  biometrics: { sensor: async () => 'FaceID', confirm: jest.fn(async () => true) },
+  otherTabs: { lock: () => {}, onLock: () => () => {} },
+});
