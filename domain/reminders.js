@@ -1,0 +1,24 @@
+import { HOUR, toMs } from './time.js';
+
+// A reminder is useful from `lead` before the start until `usefulUntil` before it, and `setting`
+// is the switch that turns it off.
+const REMINDERS = {
+  reminder_24h: { lead: 24 * HOUR, usefulUntil: HOUR, setting: 'remindDayBefore' },
+  reminder_1h: { lead: HOUR, usefulUntil: 0, setting: 'remindHourBefore' },
+};
+
+export const REMINDER_KINDS = Object.keys(REMINDERS);
+
+export const isReminder = ({ kind }) => REMINDER_KINDS.includes(kind);
+
+/** The reminders of a session that are still to come, as `{ kind, dueAt }` in milliseconds. */
+export const remindersAhead = ({ startsAt }, now) =>
+  REMINDER_KINDS.map(kind => ({ kind, dueAt: toMs(startsAt) - REMINDERS[kind].lead })).filter(
+    ({ dueAt }) => dueAt > toMs(now),
+  );
+
+export const isStaleReminder = ({ kind, startsAt }, now) =>
+  toMs(now) >= toMs(startsAt) - REMINDERS[kind].usefulUntil;
+
+export const wantsReminder = (settings, kind) =>
+  settings.remindersEnabled && settings[REMINDERS[kind].setting];

@@ -1,0 +1,31 @@
+import { toIso } from '@alento/domain/time.js';
+import sql from 'sql-template-tag';
+
+export const insertReminders = (db, appointmentId, reminders) =>
+  db.run(sql`
+    INSERT INTO reminders (appointment_id, kind, due_at)
+    SELECT ${appointmentId}, * FROM unnest(
+      ${reminders.map(({ kind }) => kind)}::text[],
+      ${reminders.map(({ dueAt }) => toIso(dueAt))}::timestamptz[]
+    )`);
+
+export const deleteReminders = (db, appointmentId) =>
+  db.run(sql`DELETE FROM reminders WHERE appointment_id = ${appointmentId}`);
+
+/**
+ * Removes due reminders that no other worker holds, and gives each once for every participant,
+ * with that person's settings.
+ */
+export const takeDueReminders = (tx, now, limit) =>
+  tx.many(sql`
+    WITH due AS MATERIALIZED (
+      SELECT appointment_id, kind FROM reminders WHERE due_at <= ${now}
+      ORDER BY due_at LIMIT ${limit} FOR UPDATE SKIP LOCKED
+    ), taken AS (
+      DELETE FROM reminders WHERE (appointment_id, kind) IN (SELECT * FROM due)
+    )
+    SELECT due.kind, due.appointment_id, appointments.starts_at, appointments.status,
+      users.id AS user_id, users.reminders_enabled, users.remind_day_before, users.remind_hour_before
+    FROM due
+    JOIN appointments ON appointments.id = due.appointment_id
+    JOIN users ON users.id IN (appointments.client_id, appointments.psychologist_id)`);
