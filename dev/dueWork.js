@@ -24,3 +24,14 @@ export const runDueWork = async services => {
   await sweep(services);
   await runQueuedJobs(services);
 };
+
+/** Sets the movable clock, and does the work that is then due. */
+export const moveClock = async (services, instant, options) => {
+  const before = services.clock.now();
+  services.clock.set(instant, options);
+  // Real time never runs backwards, so a stored next free slot only knows when it will get old.
+  if (services.clock.now() < before) {
+    await services.db.run(sql`UPDATE psychologists SET next_free_stale_at = 'epoch'`);
+  }
+  await runDueWork(services);
+};

@@ -5,6 +5,7 @@ import { MINUTE, toMs } from '@alento/domain/time.js';
 import { hash } from '@node-rs/argon2';
 import sql from 'sql-template-tag';
 import { ensureAccount, findUser, insertUser } from '../server/auth/queries.js';
+import { refreshNextFree } from '../server/availability/nextFree.js';
 
 export const addUser = async (
   { db, clock },
@@ -60,6 +61,7 @@ export const addPsychologist = async (services, details = {}) => {
         INSERT INTO availability_blocks (psychologist_id, weekday, start_time, end_time)
         VALUES (${user.id}, ${weekday}, ${startTime}, ${endTime})`);
     }
+    await refreshNextFree(tx, user.id, services.clock.now());
   });
   return user;
 };

@@ -7,7 +7,7 @@ import { signInDevice } from '../server/auth/signInDevice.js';
 import { answerError } from '../server/http/answerError.js';
 import { body, query } from '../server/http/contract.js';
 import { wholeList } from '../server/http/paging.js';
-import { runDueWork, runQueuedJobs } from './dueWork.js';
+import { moveClock, runQueuedJobs } from './dueWork.js';
 
 const clockSchema = z.object({ now: instant.nullable(), running: z.boolean().optional() });
 
@@ -26,8 +26,7 @@ export const devRoutes = (services, inbox) => {
   router.get('/clock', (req, res) => res.json({ now: clock.now() }));
 
   router.put('/clock', body(clockSchema), async (req, res) => {
-    clock.set(req.valid.now, req.valid);
-    await runDueWork(services);
+    await moveClock(services, req.valid.now, req.valid);
     res.json({ now: clock.now() });
   });
 

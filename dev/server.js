@@ -1,4 +1,5 @@
 import closeWithGrace from 'close-with-grace';
+import { prepareFeatures } from '../server/features.js';
 import { createLog } from '../server/infrastructure/log.js';
 import { startJobs } from '../server/jobs.js';
 import { watchBrowserEntry } from './buildBrowserEntry.js';
@@ -22,6 +23,7 @@ const [stack, watcher] = await Promise.all([
   startDevStack({ settings: { databaseUrl: DEV_DATABASE_URL, port }, log, browserAppDirectory }),
   watchBrowserEntry('dev/browser', browserAppDirectory),
 ]);
+await prepareFeatures(stack.services);
 await loadDemoOnce(stack.services);
 const jobs = await startJobs(stack.services);
 

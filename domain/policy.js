@@ -21,6 +21,9 @@ export const isPastChangeDeadline = (session, now) => toMs(now) > changeDeadline
 export const clientMayChange = (session, now) =>
   session.status === 'booked' && !isPastChangeDeadline(session, now);
 
+export const mayAnnounceAbsence = (session, now) =>
+  isUpcoming(session, now) && isPastChangeDeadline(session, now);
+
 export const joinOpensAt = ({ startsAt }) => toMs(startsAt) - JOIN_EARLY;
 export const mayJoin = (session, now) =>
   isUpcoming(session, now) && toMs(now) >= joinOpensAt(session);

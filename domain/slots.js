@@ -1,7 +1,16 @@
 // The one slot rule, behind the grid, a card's next free slot and booking. A calendar is
-// { timeZone, sessionMinutes, blocks, blockedDates, booked }.
+// { timeZone, sessionMinutes, blocks, blockedDates, timeOff, booked, holds }.
 import { BOOKING_HORIZON, BOOKING_NOTICE } from './policy.js';
-import { addDays, datesFromTo, instantAt, localDate, MINUTE, toMs, weekdayOf } from './time.js';
+import {
+  addDays,
+  datesFromTo,
+  DAY,
+  instantAt,
+  localDate,
+  MINUTE,
+  toMs,
+  weekdayOf,
+} from './time.js';
 
 export const BREAK_MINUTES = 10;
 
@@ -14,26 +23,28 @@ export const bookingWindow = now => ({
   to: toMs(now) + BOOKING_HORIZON,
 });
 
+const spanOf = (date, { startTime, endTime }, timeZone) => ({
+  startsAt: instantAt(date, startTime, timeZone),
+  endsAt: instantAt(date, endTime, timeZone),
+});
+
+const workingSpans = ({ blocks, blockedDates, timeZone }, date) => {
+  if (blockedDates.includes(date)) return [];
+  const weekday = weekdayOf(date);
+  return blocks
+    .filter(block => block.weekday === weekday)
+    .map(block => spanOf(date, block, timeZone));
+};
+
 // 09:00–12:00 with 50-minute sessions gives 09:00, 10:00 and 11:00.
-const slotsOfBlock = ({ timeZone, sessionMinutes }, date, block) => {
+const slotsOfSpan = (span, sessionMinutes) => {
   const length = sessionMinutes * MINUTE;
-  const blockEnd = instantAt(date, block.endTime, timeZone);
+  const step = length + BREAK_MINUTES * MINUTE;
   const slots = [];
-  for (
-    let startsAt = instantAt(date, block.startTime, timeZone);
-    startsAt + length <= blockEnd;
-    startsAt += length + BREAK_MINUTES * MINUTE
-  ) {
+  for (let { startsAt } = span; startsAt + length <= span.endsAt; startsAt += step) {
     slots.push({ startsAt, endsAt: startsAt + length });
   }
   return slots;
-};
-
-const slotsOfDate = (calendar, date) => {
-  const weekday = weekdayOf(date);
-  return calendar.blocks
-    .filter(block => block.weekday === weekday)
-    .flatMap(block => slotsOfBlock(calendar, date, block));
 };
 
 // A clock gap moves a block's 02:30 end to 03:30, over a next block that starts at 03:00.
@@ -48,16 +59,63 @@ export const workingSlots = (calendar, { from, to }) => {
   // The day before counts too: a gap at midnight can push its last slot into the window.
   const firstDate = addDays(localDate(from, calendar.timeZone), -1);
   const slots = datesFromTo(firstDate, localDate(to, calendar.timeZone))
-    .filter(date => !calendar.blockedDates.includes(date))
-    .flatMap(date => slotsOfDate(calendar, date))
+    .flatMap(date => workingSpans(calendar, date))
+    .flatMap(span => slotsOfSpan(span, calendar.sessionMinutes))
     .sort((a, b) => a.startsAt - b.startsAt);
   return withoutOverlaps(slots).filter(slot => slot.startsAt >= from && slot.startsAt <= to);
 };
 
-export const freeSlots = (calendar, now) =>
-  workingSlots(calendar, bookingWindow(now)).filter(
-    slot => !calendar.booked.some(session => overlaps(session, slot)),
+// A series holds its hour from `nextDate` on. Earlier dates became sessions or were given up.
+const heldSpans = ({ holds, timeZone, sessionMinutes }, until) =>
+  holds.flatMap(({ nextDate, time, everyWeeks }) => {
+    const spans = [];
+    for (
+      let date = nextDate;
+      instantAt(date, time, timeZone) < until;
+      date = addDays(date, 7 * everyWeeks)
+    ) {
+      const startsAt = instantAt(date, time, timeZone);
+      spans.push({ startsAt, endsAt: startsAt + sessionMinutes * MINUTE });
+    }
+    return spans;
+  });
+
+const timeOffSpans = ({ timeOff, timeZone }) => timeOff.map(off => spanOf(off.date, off, timeZone));
+
+const freeSlotsIn = (calendar, window) => {
+  const taken = [
+    ...calendar.booked,
+    ...timeOffSpans(calendar),
+    ...heldSpans(calendar, window.to + DAY),
+  ];
+  return workingSlots(calendar, window).filter(slot => !taken.some(span => overlaps(span, slot)));
+};
+
+export const freeSlots = (calendar, now) => freeSlotsIn(calendar, bookingWindow(now));
+
+export const findSlot = (calendar, startsAt, now) =>
+  freeSlots(calendar, now).find(slot => slot.startsAt === toMs(startsAt));
+
+/** The grid's first slot, and the instant at which time alone may change that answer. */
+export const nextFreeSlot = (calendar, now) => {
+  const [first] = freeSlots(calendar, now);
+  if (first) return { startsAt: first.startsAt, staleAt: first.startsAt - BOOKING_NOTICE + 1 };
+  const { to: from } = bookingWindow(now);
+  const beyond = { from, to: from + BOOKING_HORIZON };
+  const [firstBeyond] = freeSlotsIn(calendar, beyond);
+  return { startsAt: null, staleAt: (firstBeyond?.startsAt ?? beyond.to) - BOOKING_HORIZON };
+};
+
+/** Whether a booked session lies within the working hours, on the grid or not. */
+export const isWithinHours = (calendar, session) => {
+  const date = localDate(session.startsAt, calendar.timeZone);
+  const holdsSession = span =>
+    span.startsAt <= toMs(session.startsAt) && toMs(session.endsAt) <= span.endsAt;
+  return (
+    workingSpans(calendar, date).some(holdsSession) &&
+    !timeOffSpans(calendar).some(span => overlaps(span, session))
   );
+};
 
 /** The grid as its reader sees it: each local date that the window touches, with its slots. */
 export const slotsByDate = (slots, timeZone, now) => {

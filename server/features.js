@@ -12,6 +12,7 @@ import wellbeing from './wellbeing/index.js';
 
 /**
  * A feature may offer:
+ * - `prepare(services)`: runs when a server starts
  * - `routes(router, services)`
  * - `sockets`: see http/sockets.js
  * - `tasks`: queued jobs, as `{ name: (services, payload, helpers) }`
@@ -30,3 +31,7 @@ export const features = [
   privacy,
   notifications,
 ];
+
+export const prepareFeatures = async services => {
+  for (const feature of features) await feature.prepare?.(services);
+};

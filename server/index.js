@@ -1,6 +1,7 @@
 import { fileURLToPath } from 'node:url';
 import closeWithGrace from 'close-with-grace';
 import { createApp } from './app.js';
+import { prepareFeatures } from './features.js';
 import { createLog } from './infrastructure/log.js';
 import { startJobs } from './jobs.js';
 import { listen } from './listen.js';
@@ -10,6 +11,7 @@ import { settingsOrExit } from './settings.js';
 const settings = settingsOrExit(process.env);
 const log = createLog('info');
 const services = await openServices({ settings, log });
+await prepareFeatures(services);
 const server = await listen(
   createApp(services, fileURLToPath(new URL('../dist/web', import.meta.url))),
   services,

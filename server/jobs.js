@@ -38,4 +38,4 @@ export const workerOptions = services => {
 };
 
 export const startJobs = services =>
-  run({ ...workerOptions(services), crontab: '* * * * * sweep ?max=1' });
+  run({ ...workerOptions(services), crontab: '* * * * * sweep ?max=1&priority=-1' });

@@ -11,11 +11,13 @@ import { installPorts } from './ports/index.js';
 import { followOtherTabs, onUserSwitch, restoreSignIn, unloadSignIn } from './store/account.js';
 import { onReconnect } from './store/connection.js';
 import { followProfileLanguage, restoreLanguage } from './store/language.js';
+import { restoreLock, watchLock } from './store/lock.js';
 import { dismissToast } from './store/toast.js';
 
 const restoreDevice = async () => {
   // Even a failure to start needs words.
   await restoreSignIn().finally(restoreLanguage);
+  await restoreLock();
   await restoreOfflineQueries().catch(reportStorageFailure);
 };
 
@@ -39,6 +41,7 @@ export const startApp = ports => {
     followOtherTabs(),
     followProfileLanguage(),
     watchConnection(),
+    watchLock(),
   ];
   return { restored: restoreDevice(), stop: () => stops.forEach(stop => stop()) };
 };

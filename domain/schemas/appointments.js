@@ -13,6 +13,12 @@ export const rescheduleSchema = z.object({ startsAt: instant });
 
 export const cancellationSchema = z.object({ reason: paragraphs(MAX_NOTE_LENGTH).nullish() });
 
+export const explainedCancellationSchema = z.object({ reason: paragraphs(MAX_NOTE_LENGTH).min(1) });
+
+export const groupCancellationSchema = explainedCancellationSchema.extend({
+  appointmentIds: z.array(id).min(1).max(500),
+});
+
 export const gridSchema = listOf(z.object({ startsAt: instant, endsAt: instant })).extend({
   onWaitlist: z.boolean(),
 });

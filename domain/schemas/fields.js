@@ -62,7 +62,7 @@ export const wallTime = z
   .regex(/^(([01]\d|2[0-3]):[0-5]\d|24:00)$/, 'invalid_time');
 
 // Zone names are looked up in a plain object, where "constructor" and "__proto__" exist too.
-const zoneNamed = name => (name.toLowerCase() in Object.prototype ? null : knownZone(name));
+const zoneNamed = name => (/^(?!constructor$)[a-z]/i.test(name) ? knownZone(name) : null);
 
 export const timeZone = z
   .string()

@@ -1,1 +1,4 @@
-export default {};
+import { sweepNextFree } from './nextFree.js';
+import { routes } from './routes.js';
+
+export default { routes, sweeps: [sweepNextFree] };

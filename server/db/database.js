@@ -13,12 +13,15 @@ const statementFor = text => {
   return statements.get(text);
 };
 
-/** Each method takes a `sql` template. Rows come back with camelCase keys. */
+/**
+ * Each method takes a `sql` template. Rows come back with camelCase keys. `prepared: false` is for
+ * a query whose best plan depends on its values.
+ */
 const queriesOn = connection => {
-  const many = async ({ text, values }) => {
+  const many = async ({ text, values }, { prepared = true } = {}) => {
     const statement = statementFor(text);
     const { rows, fields } = await connection.query({
-      name: statement.name,
+      name: prepared ? statement.name : undefined,
       text,
       values,
       rowMode: 'array',

@@ -4,7 +4,7 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { databaseNamed, dropDatabase } from '../../dev/database.js';
-import { runDueWork, runQueuedJobs } from '../../dev/dueWork.js';
+import { moveClock, runQueuedJobs } from '../../dev/dueWork.js';
 import { addPsychologist, addSession, addUser } from '../../dev/records.js';
 import { localPath, startDevStack } from '../../dev/stack.js';
 import { createLog } from '../../server/infrastructure/log.js';
@@ -76,10 +76,7 @@ export const startTestServer = async ({
       signedInAs(addUser(services, { displayName: 'Robin Vale', ...details, role: 'reviewer' })),
     addPsychologist: details => signedInAs(addPsychologist(services, details)),
     addSession: details => addSession(services, details),
-    moveClock: instant => {
-      services.clock.set(instant);
-      return runDueWork(services);
-    },
+    moveClock: instant => moveClock(services, instant),
     mailTo: async address => {
       await runQueuedJobs(services);
       return inbox.to(address);

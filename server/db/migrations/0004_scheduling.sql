@@ -14,6 +14,41 @@ CREATE TABLE blocked_dates (
   UNIQUE (psychologist_id, date)
 );
 
+CREATE TABLE time_off (
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  psychologist_id uuid NOT NULL REFERENCES psychologists ON DELETE CASCADE,
+  date date NOT NULL,
+  start_time text NOT NULL,
+  end_time text NOT NULL CHECK (end_time > start_time)
+);
+CREATE INDEX ON time_off (psychologist_id, date);
+
+CREATE TABLE waitlist (
+  psychologist_id uuid NOT NULL REFERENCES psychologists ON DELETE CASCADE,
+  client_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  notified_at timestamptz,
+  PRIMARY KEY (psychologist_id, client_id)
+);
+CREATE INDEX ON waitlist (client_id);
+
+CREATE TABLE series (
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  client_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  psychologist_id uuid NOT NULL REFERENCES psychologists ON DELETE CASCADE,
+  -- The session from which it was asked for.
+  appointment_id uuid NOT NULL,
+  status text NOT NULL CHECK (status IN ('requested', 'accepted', 'declined', 'ended')),
+  every_weeks smallint NOT NULL CHECK (every_weeks IN (1, 2)),
+  -- The first occurrence that is neither booked nor skipped yet, on the psychologist's wall clock.
+  next_date date NOT NULL,
+  time text NOT NULL,
+  next_starts_at timestamptz NOT NULL,
+  created_at timestamptz NOT NULL
+);
+CREATE INDEX ON series (client_id);
+CREATE INDEX ON series (psychologist_id, status);
+CREATE INDEX ON series (next_starts_at) WHERE status = 'accepted';
+
 CREATE TABLE appointments (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   client_id uuid NOT NULL REFERENCES identities,
@@ -26,10 +61,13 @@ CREATE TABLE appointments (
   sealed_client_note bytea,
   sealed_cancel_reason bytea,
   rescheduled_from_id uuid REFERENCES appointments,
+  series_id uuid REFERENCES series ON DELETE SET NULL,
+  idempotency_key text,
   price_cents integer NOT NULL,
   currency text NOT NULL,
   client_joined_at timestamptz,
   psychologist_joined_at timestamptz,
+  absence_announced_at timestamptz,
   created_at timestamptz NOT NULL,
   updated_at timestamptz NOT NULL,
   CONSTRAINT no_overlapping_sessions EXCLUDE USING gist (
@@ -41,3 +79,9 @@ CREATE UNIQUE INDEX one_booking_per_slot ON appointments (psychologist_id, start
 CREATE UNIQUE INDEX ON appointments (rescheduled_from_id) WHERE rescheduled_from_id IS NOT NULL;
 CREATE INDEX ON appointments (client_id, starts_at, id);
 CREATE INDEX ON appointments (psychologist_id, starts_at, id);
+CREATE UNIQUE INDEX ON appointments (client_id, idempotency_key) WHERE idempotency_key IS NOT NULL;
+CREATE INDEX ON appointments (series_id, starts_at) WHERE series_id IS NOT NULL;
+CREATE INDEX ON appointments (ends_at) WHERE status = 'booked';
+CREATE INDEX ON appointments (client_id, starts_at) WHERE status = 'booked';
+
+ALTER TABLE series ADD FOREIGN KEY (appointment_id) REFERENCES appointments;

@@ -1,0 +1,47 @@
+import * as z from 'zod';
+import { appointmentSchema } from './appointments.js';
+import { calendarDate, instant, wallTime } from './fields.js';
+
+const span = { startTime: wallTime, endTime: wallTime };
+const endsAfterStart = [
+  ({ startTime, endTime }) => startTime < endTime,
+  { path: ['endTime'], error: 'ends_before_start' },
+];
+
+const blockSchema = z.object({ weekday: z.int().min(0).max(6), ...span }).refine(...endsAfterStart);
+
+export const timeOffSchema = z.object({ date: calendarDate, ...span }).refine(...endsAfterStart);
+
+const refuseOverlaps = (blocks, context) => {
+  blocks.forEach((block, index) => {
+    const overlapsBlock = other =>
+      other.weekday === block.weekday &&
+      other.startTime < block.endTime &&
+      block.startTime < other.endTime;
+    if (blocks.slice(0, index).some(overlapsBlock)) {
+      context.addIssue({
+        code: 'custom',
+        path: [index, 'startTime'],
+        message: 'overlapping_blocks',
+      });
+    }
+  });
+};
+
+export const MAX_BLOCKED_DATES = 400;
+
+export const availabilityChangeSchema = z.object({
+  sessionMinutes: z.int().min(15).max(180).default(50),
+  blocks: z.array(blockSchema).max(70, { abort: true }).superRefine(refuseOverlaps),
+  // What is left out stays as it is.
+  blockedDates: z.array(calendarDate).max(MAX_BLOCKED_DATES).optional(),
+  timeOff: z.array(timeOffSchema).max(100).optional(),
+  acceptingNewClients: z.boolean().optional(),
+});
+
+export const availabilitySchema = availabilityChangeSchema.required().extend({
+  timeZone: z.string(),
+  booked: z.array(z.object({ startsAt: instant, endsAt: instant })),
+  holds: z.array(z.object({ nextDate: calendarDate, time: wallTime, everyWeeks: z.int() })),
+  conflicts: z.array(appointmentSchema),
+});
