@@ -1,5 +1,44 @@
 import * as z from 'zod';
-import { id, instant } from './fields.js';
+import { parsePrice } from '../money.js';
+import { APPROACHES, SPECIALTIES, SPOKEN_LANGUAGES } from '../vocabulary.js';
+import { choice, id, instant, line, oneOrMany, wholeNumberText } from './fields.js';
+
+export const MAX_PRICE_CENTS = 1_000_000_00;
+
+const centsOf = (text, context) => {
+  if (text === '') return undefined;
+  const { cents, problem } = parsePrice(text);
+  if (problem) context.addIssue(problem);
+  if (cents > MAX_PRICE_CENTS) context.addIssue(`too_large:${MAX_PRICE_CENTS / 100}`);
+  return cents;
+};
+
+/** A price field's text, as cents. An empty field gives undefined. */
+export const typedPrice = z.string().trim().transform(centsOf);
+
+const inRisingOrder = z.refine(
+  ({ minPriceCents = 0, maxPriceCents = Infinity }) => minPriceCents <= maxPriceCents,
+  { error: 'below_minimum_price', path: ['maxPriceCents'] },
+);
+
+export const priceRangeFormSchema = z
+  .object({ minPriceCents: typedPrice, maxPriceCents: typedPrice })
+  .check(inRisingOrder);
+
+export const searchText = line(100).optional();
+
+export const findFiltersSchema = z
+  .object({
+    q: searchText,
+    specialty: oneOrMany(choice(SPECIALTIES), SPECIALTIES.length),
+    approach: choice(APPROACHES),
+    language: choice(SPOKEN_LANGUAGES),
+    minPriceCents: wholeNumberText(MAX_PRICE_CENTS),
+    maxPriceCents: wholeNumberText(MAX_PRICE_CENTS),
+    availableThisWeek: z.stringbool(),
+  })
+  .partial()
+  .check(inRisingOrder);
 
 export const psychologistCardSchema = z.object({
   id,

@@ -1,0 +1,46 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useMyApplication } from '../../api/services/applications.js';
+import { space } from '../../theme/index.js';
+import { Button, Card, IconDisc, Row, Text } from '../ui/index.js';
+import StandingNote from './StandingNote.jsx';
+
+/** Invites a psychologist to apply, or says why clients cannot find them yet. */
+const ApplicationStatus = () => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { data: application } = useMyApplication();
+  const open = () => navigation.navigate('Application');
+
+  if (application === undefined || application?.status === 'approved') return null;
+  if (application === null) {
+    return (
+      <Card tinted>
+        <Row>
+          <IconDisc icon="ribbon-outline" tone="lavender" size={48} />
+          <Text variant="subheading" heading={2} grow>
+            {t('psychologists.application.inviteTitle')}
+          </Text>
+        </Row>
+        <Text>{t('psychologists.application.inviteMessage')}</Text>
+        <Button label={t('psychologists.application.start')} onPress={open} />
+      </Card>
+    );
+  }
+  return (
+    <StandingNote application={application} standing={application.status}>
+      <Button
+        small
+        variant="outline"
+        label={t(`psychologists.standing.${application.status}.action`)}
+        onPress={open}
+        style={styles.action}
+      />
+    </StandingNote>
+  );
+};
+
+const styles = StyleSheet.create({ action: { alignSelf: 'flex-start', marginTop: space.sm } });
+
+export default ApplicationStatus;
