@@ -22,6 +22,14 @@ export const countriesOfZone = zone => moment.tz.zone(zone).countries();
 export const inhabitedZones = () =>
   [...new Set(moment.tz.countries().flatMap(country => moment.tz.zonesForCountry(country)))].sort();
 
+const rulesOf = name => {
+  const { untils, offsets } = moment.tz.zone(name);
+  return [untils, offsets].join();
+};
+
+/** Whether two names, such as Asia/Calcutta and Asia/Kolkata, stand for one zone. */
+export const sameZone = (one, other) => rulesOf(one) === rulesOf(other);
+
 const minutesWest = (instant, zone) => moment.tz.zone(zone).utcOffset(toMs(instant));
 const wallClock = (instant, zone) => toIso(toMs(instant) - minutesWest(instant, zone) * MINUTE);
 

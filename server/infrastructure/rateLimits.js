@@ -2,7 +2,10 @@ import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 import { tooManyRequests } from '../http/errors.js';
 import { digestOf } from './digest.js';
 
-/** Gives `limit({ name, tries, seconds }, who)`, which counts one try and throws a 429 past the last. */
+/**
+ * Gives `limit({ name, tries, seconds }, who)`, which counts one try and throws a 429 past the last.
+ * It resolves with a function that takes the try back, for limits that count only failures.
+ */
 export const createRateLimit =
   (db, settings) =>
   async ({ name, tries, seconds }, who) => {
@@ -16,8 +19,10 @@ export const createRateLimit =
       points: tries,
       duration: seconds,
     });
+    const key = digestOf(settings, who).toString('base64url');
     try {
-      await limiter.consume(digestOf(settings, who).toString('base64url'));
+      await limiter.consume(key);
+      return () => limiter.reward(key);
     } catch (refusal) {
       throw refusal instanceof RateLimiterRes ? tooManyRequests(refusal.msBeforeNext) : refusal;
     }

@@ -10,7 +10,7 @@ const PROXY_CANNOT_REACH_SERVER = [502, 503, 504];
 
 const http = axios.create({
   timeout: 15 * SECOND,
-  validateStatus: status => !PROXY_CANNOT_REACH_SERVER.includes(status),
+  validateStatus: null,
   // specialty=a&specialty=b
   paramsSerializer: { indexes: null },
 });
@@ -23,6 +23,11 @@ const setOffline = offline => {
   if (useConnection.getState().offline !== offline) useConnection.setState({ offline });
 };
 
+const goOffline = () => {
+  setOffline(true);
+  return new ApiError({ code: 'offline' });
+};
+
 /** One request, with no token. Takes axios's options, and `answer`, a schema for the body. */
 export const send = async ({ answer, headers, ...request }) => {
   const response = await http
@@ -32,14 +37,13 @@ export const send = async ({ answer, headers, ...request }) => {
       headers: { 'Accept-Language': i18n.language, ...headers },
     })
     .catch(error => {
-      if (axios.isCancel(error) || !axios.isAxiosError(error)) throw error;
-      setOffline(true);
-      throw new ApiError({ code: 'offline' });
+      throw axios.isCancel(error) || !axios.isAxiosError(error) ? error : goOffline();
     });
+  const { status, data } = response;
+  if (PROXY_CANNOT_REACH_SERVER.includes(status) && !data?.error?.code) throw goOffline();
   setOffline(false);
   learnServerTime(response.headers.date);
 
-  const { status, data } = response;
   if (status >= 400) {
     const retryAfter = Number(response.headers['retry-after']) || undefined;
     throw new ApiError({
