@@ -1,5 +1,4 @@
 import 'react-native-get-random-values';
-import { PUBLIC_URL } from '@env';
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
 import { serverAccounts } from '../src/api/serverAccounts.js';
@@ -12,9 +11,10 @@ import { pickers } from './pickers.js';
 import { pushPorts } from './push/index.js';
 import { saveFile } from './saveFile.js';
 import { secureStore } from './secureStore.js';
+import { serverUrl } from './serverUrl.js';
 
 export const phonePorts = {
-  serverUrl: PUBLIC_URL,
+  serverUrl,
   deviceLanguages: [Intl.DateTimeFormat().resolvedOptions().locale],
   accounts: serverAccounts,
   network: NetInfo,
