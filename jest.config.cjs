@@ -12,10 +12,12 @@ const UNCOMPILED = [
   'standard-navigation',
 ];
 
-module.exports = {
+const project = (platform, testFiles) => ({
+  displayName: platform,
   preset: '@react-native/jest-preset',
+  haste: { defaultPlatform: platform, platforms: ['android', 'ios', 'native'] },
   roots: ['<rootDir>/test/app'],
-  testMatch: ['**/*.test.{js,jsx}'],
+  testMatch: [testFiles],
   setupFiles: ['@shopify/flash-list/jestSetup.js'],
   transform: {
     '\\.(js|jsx|mjs|ts|tsx)$': [
@@ -24,5 +26,9 @@ module.exports = {
     ],
   },
   transformIgnorePatterns: [`node_modules/(?!${UNCOMPILED.join('|')})`],
+});
+
+module.exports = {
+  projects: [project('ios', '**/*.test.{js,jsx}'), project('android', '**/*.both.test.{js,jsx}')],
   testTimeout: 120_000,
 };

@@ -1,48 +1,53 @@
-import { formatDate, toIso } from '@alento/domain/time.js';
-import DateTimePicker from '@react-native-community/datetimepicker';
+import { formatDate, localDate } from '@alento/domain/time.js';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, Pressable, StyleSheet, Text } from 'react-native';
+import { Keyboard, Platform, StyleSheet, Text } from 'react-native';
+import { showError } from '../src/api/errors.js';
+import { Tappable } from '../src/components/ui/index.js';
 
 // The picker deals in instants. Picking at noon UTC keeps the day the same in every device zone.
 const noonOf = date => (date ? new Date(`${date}T12:00:00Z`) : undefined);
 
+/** A field that opens a dialog on Android, and wheels beneath itself on iOS. */
 export const DateInput = ({ label, value, onChange, min, max, opensAt, boxStyle, textStyle }) => {
   const { t, i18n } = useTranslation();
-  const [open, setOpen] = useState(false);
+  const [showsWheels, setShowsWheels] = useState(false);
   const shown = value ? formatDate(value, i18n.language, 'withYear') : t('common.chooseDate');
 
-  const choose = (event, picked) => {
-    // Android's dialog has closed itself; the wheels on iOS stay until the field is tapped again.
-    setOpen(Platform.OS === 'ios');
-    onChange(toIso(picked).slice(0, 10));
+  const picker = {
+    mode: 'date',
+    display: 'spinner',
+    timeZoneName: 'UTC',
+    value: noonOf(value || opensAt),
+    minimumDate: noonOf(min),
+    maximumDate: noonOf(max),
+    onValueChange: (event, picked) => onChange(localDate(picked, 'UTC')),
+  };
+
+  const toggleWheels = () => {
+    // Wheels report only a turn, so the day they start on could not be chosen otherwise.
+    if (!showsWheels && !value) onChange(opensAt);
+    setShowsWheels(!showsWheels);
+  };
+
+  const open = () => {
+    Keyboard.dismiss();
+    if (Platform.OS === 'ios') toggleWheels();
+    else DateTimePickerAndroid.open({ ...picker, onError: showError });
   };
 
   return (
     <>
-      <Pressable
-        role="button"
+      <Tappable
         aria-label={label}
         aria-valuetext={shown}
-        aria-expanded={open}
-        onPress={() => setOpen(!open)}
+        onPress={open}
         style={[boxStyle, styles.box]}
       >
         <Text style={textStyle}>{shown}</Text>
-      </Pressable>
-      {open && (
-        <DateTimePicker
-          mode="date"
-          display="spinner"
-          locale={i18n.language}
-          timeZoneName="UTC"
-          value={noonOf(value || opensAt)}
-          minimumDate={noonOf(min)}
-          maximumDate={noonOf(max)}
-          onValueChange={choose}
-          onDismiss={() => setOpen(false)}
-        />
-      )}
+      </Tappable>
+      {showsWheels && <DateTimePicker {...picker} locale={i18n.language} />}
     </>
   );
 };

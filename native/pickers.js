@@ -10,13 +10,11 @@ const APPLE_TYPES = {
   'video/webm': 'org.webmproject.webm',
 };
 
-const pickedFile = ({ uri, name, type, size }) => ({
-  uri,
-  name,
-  type,
-  size,
-  part: { uri, name, type },
-});
+const pickedFile = ({ uri, name, type, size }) => {
+  // An Android file provider may name no type, and an upload without one is never sent.
+  const part = { uri, name, type: type ?? 'application/octet-stream' };
+  return { ...part, size, part };
+};
 
 const photo = async () => {
   // "compatible" and a quality below 1 make iOS hand over JPEG in place of HEIC.
@@ -30,7 +28,8 @@ const photo = async () => {
   if (didCancel) return null;
   if (errorCode) throw new Error(errorMessage ?? errorCode);
   const [{ uri, fileName, type, fileSize }] = assets;
-  return pickedFile({ uri, name: fileName, type, size: fileSize });
+  // iOS calls a JPEG "image/jpg", which is no media type.
+  return pickedFile({ uri, name: fileName, type: type?.replace('/jpg', '/jpeg'), size: fileSize });
 };
 
 const document = async mediaTypes => {
