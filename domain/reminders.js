@@ -7,7 +7,7 @@ const REMINDERS = {
   reminder_1h: { lead: HOUR, usefulUntil: 0, setting: 'remindHourBefore' },
 };
 
-export const REMINDER_KINDS = Object.keys(REMINDERS);
+const REMINDER_KINDS = Object.keys(REMINDERS);
 
 export const isReminder = ({ kind }) => REMINDER_KINDS.includes(kind);
 
@@ -17,8 +17,9 @@ export const remindersAhead = ({ startsAt }, now) =>
     ({ dueAt }) => dueAt > toMs(now),
   );
 
-export const isStaleReminder = ({ kind, startsAt }, now) =>
-  toMs(now) >= toMs(startsAt) - REMINDERS[kind].usefulUntil;
+export const isStaleReminder = (notice, now) =>
+  isReminder(notice) && toMs(now) >= toMs(notice.startsAt) - REMINDERS[notice.kind].usefulUntil;
 
-export const wantsReminder = (settings, kind) =>
+/** Takes a reminder together with its reader's notification settings. */
+export const isSwitchedOn = ({ kind, ...settings }) =>
   settings.remindersEnabled && settings[REMINDERS[kind].setting];

@@ -14,7 +14,9 @@ export const noticeSchema = z.object({
   createdAt: instant,
 });
 
-export const inboxSchema = listOf(noticeSchema);
+export const pendingRemindersSchema = listOf(
+  z.object({ kind: z.string(), appointmentId: id, startsAt: instant, dueAt: instant }),
+);
 
 export const readMarkSchema = z.object({ throughId: id });
 

@@ -11,7 +11,10 @@ export const notifyAll = async ({ clock, push }, tx, notices) => {
   if (stored.length === 0) return;
   await push.send(
     tx,
-    stored.map(({ userId, ...notice }) => ({ userId, message: { type: 'notice', notice } })),
+    stored.map(({ userId, ...notice }) => ({
+      userId,
+      message: { type: 'new', notices: [notice] },
+    })),
   );
   await queueMail(tx);
 };

@@ -1,4 +1,12 @@
+import { dropOldNotices } from './inbox.js';
+import { liveSocket } from './liveSocket.js';
 import { mailNotices, retryUnsentMail } from './mailNotices.js';
-import { sendDueReminders } from './sendDueReminders.js';
+import { sendDueReminders } from './reminders.js';
+import { routes } from './routes.js';
 
-export default { tasks: { mailNotices }, sweeps: [sendDueReminders, retryUnsentMail] };
+export default {
+  routes,
+  sockets: [liveSocket],
+  tasks: { mailNotices },
+  sweeps: [sendDueReminders, retryUnsentMail, dropOldNotices],
+};

@@ -9,7 +9,7 @@ const isAlwaysSent = ({ kind, ownAction }) =>
   (kind === 'cancelled' && !ownAction) || kind === 'profile_suspended';
 
 const isOutdated = (notice, now) =>
-  isReminder(notice) && (notice.status !== 'booked' || isStaleReminder(notice, now));
+  isStaleReminder(notice, now) || (isReminder(notice) && notice.status !== 'booked');
 
 export const deservesMail = (notice, now) =>
   (notice.mailEnabled || isAlwaysSent(notice)) && !isOutdated(notice, now);

@@ -29,3 +29,14 @@ export const takeDueReminders = (tx, now, limit) =>
     FROM due
     JOIN appointments ON appointments.id = due.appointment_id
     JOIN users ON users.id IN (appointments.client_id, appointments.psychologist_id)`);
+
+export const findRemindersOf = (db, userId, now) =>
+  db.many(sql`
+    SELECT reminders.kind, reminders.appointment_id, reminders.due_at, appointments.starts_at,
+      users.reminders_enabled, users.remind_day_before, users.remind_hour_before
+    FROM appointments
+    JOIN reminders ON reminders.appointment_id = appointments.id
+    JOIN users ON users.id = ${userId}
+    WHERE (client_id = ${userId} OR psychologist_id = ${userId})
+      AND starts_at > ${now} AND status = 'booked'
+    ORDER BY due_at`);
