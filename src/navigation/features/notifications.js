@@ -1,1 +1,26 @@
-export default { screens: [] };
+import { ROLES } from '@alento/domain/vocabulary.js';
+import { lazy } from 'react';
+import { EVERYONE } from '../audiences.js';
+
+export default {
+  screens: [
+    {
+      name: 'Inbox',
+      path: 'inbox',
+      audience: ROLES,
+      component: lazy(() => import('../../screens/Inbox.jsx')),
+    },
+    {
+      name: 'NotificationSettings',
+      path: 'notification-settings',
+      audience: ROLES,
+      component: lazy(() => import('../../screens/NotificationSettings.jsx')),
+    },
+  ],
+  overlays: [
+    {
+      audience: EVERYONE,
+      component: lazy(() => import('../../components/notifications/NoticeDelivery.jsx')),
+    },
+  ],
+};
