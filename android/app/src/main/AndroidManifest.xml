@@ -15,8 +15,9 @@
     <uses-permission android:name="android.permission.FOREGROUND_SERVICE" />
     <uses-permission android:name="android.permission.FOREGROUND_SERVICE_MICROPHONE" />
 
-    <!-- Reminders -->
+    <!-- Reminders. They use inexact alarms, though notifee asks for exact ones. -->
     <uses-permission android:name="android.permission.POST_NOTIFICATIONS" />
+    <uses-permission android:name="android.permission.SCHEDULE_EXACT_ALARM" tools:node="remove" />
 
     <!-- App lock -->
     <uses-permission android:name="android.permission.USE_BIOMETRIC" />
