@@ -1,0 +1,24 @@
+import { safetyPlanSchema } from '@alento/domain/schemas/safetyPlan.js';
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { watchHolder } from '../../store/holder.js';
+import { api } from '../client.js';
+import { keptOffline } from '../offlineCache.js';
+import { queryClient } from '../queryClient.js';
+
+const PLAN = ['safetyPlan'];
+
+export const useSafetyPlan = () =>
+  useQuery({
+    queryKey: PLAN,
+    queryFn: () => api.get('/safety-plan', { answer: safetyPlanSchema }),
+    ...keptOffline,
+  });
+
+export const useSaveSafetyPlan = () =>
+  useMutation({
+    mutationFn: async draft => {
+      const sameHolder = watchHolder();
+      const plan = await api.put('/safety-plan', draft, { answer: safetyPlanSchema });
+      if (sameHolder()) queryClient.setQueryData(PLAN, plan);
+    },
+  });

@@ -1,0 +1,39 @@
+import { useTranslation } from 'react-i18next';
+import CrisisLines from '../components/crisis/CrisisLines.jsx';
+import SafetyPlanRow from '../components/crisis/SafetyPlanRow.jsx';
+import Screen from '../components/layout/Screen.jsx';
+import { Callout, Card, Menu, Stack, Text } from '../components/ui/index.js';
+import { useUser } from '../store/account.js';
+
+const Help = () => {
+  const { t } = useTranslation();
+  const isClient = useUser()?.role === 'client';
+  return (
+    <Screen title={t('wellbeing.help.title')} width="form">
+      <Stack gap="sm">
+        <Text variant="title" color="deep" heading={2}>
+          {t('wellbeing.help.headline')}
+        </Text>
+        <Text color="secondary">{t('wellbeing.help.lead')}</Text>
+      </Stack>
+      <Card>
+        <CrisisLines />
+      </Card>
+      {isClient && (
+        <Menu>
+          <SafetyPlanRow />
+        </Menu>
+      )}
+      <Callout
+        icon="leaf"
+        title={t('wellbeing.help.meanwhileTitle')}
+        message={t('wellbeing.help.meanwhile')}
+      />
+      <Text variant="small" color="secondary" center>
+        {t('wellbeing.help.notEmergencyService')}
+      </Text>
+    </Screen>
+  );
+};
+
+export default Help;
