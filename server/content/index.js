@@ -1,1 +1,11 @@
-export default {};
+import { deskRoutes } from './deskRoutes.js';
+import { libraryRoutes, savedRoutes } from './routes.js';
+import { dropAbandonedUploads } from './videoUpload.js';
+
+const routes = (router, services) => {
+  libraryRoutes(router, services);
+  savedRoutes(router, services);
+  deskRoutes(router, services);
+};
+
+export default { routes, sweeps: [dropAbandonedUploads] };

@@ -1,0 +1,6 @@
+import { notFound } from '../http/errors.js';
+
+export const orNotFound = row => {
+  if (!row) throw notFound();
+  return row;
+};
