@@ -49,10 +49,17 @@ export const reviewQueueSchema = z.object({
 });
 
 /** `version` is the one that the reviewer looked at. */
-export const decisionSchema = z.object({ version: z.int().optional() });
-export const reasonedDecisionSchema = decisionSchema.extend({
+const decisionSchema = z.object({ version: z.int().optional() });
+const reasonedDecisionSchema = decisionSchema.extend({
   reason: paragraphs(MAX_REASON_LENGTH).min(1),
 });
+
+export const DECISION_SCHEMAS = {
+  approve: decisionSchema,
+  reject: reasonedDecisionSchema,
+  suspend: reasonedDecisionSchema,
+  reinstate: decisionSchema,
+};
 
 const evidenceSchema = z.object({
   registrationNumber: z.string(),
@@ -73,6 +80,7 @@ export const applicationSchema = psychologistSchema
     approvedAt: instant.nullable(),
     revision: evidenceSchema.nullable(),
     version: z.int(),
+    openDecisions: z.array(z.enum(Object.keys(DECISION_SCHEMAS))),
   });
 
 export const queuedApplicationSchema = applicationSchema

@@ -18,7 +18,11 @@ export const typedPrice = z.string().trim().transform(centsOf);
 
 const inRisingOrder = z.refine(
   ({ minPriceCents = 0, maxPriceCents = Infinity }) => minPriceCents <= maxPriceCents,
-  { error: 'below_minimum_price', path: ['maxPriceCents'] },
+  {
+    error: 'below_minimum_price',
+    path: ['maxPriceCents'],
+    when: ({ issues }) => issues.length === 0,
+  },
 );
 
 export const priceRangeFormSchema = z
