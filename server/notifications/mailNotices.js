@@ -4,12 +4,22 @@ import { DAY } from '@alento/domain/time.js';
 import { enqueue } from '../infrastructure/queue.js';
 import { sendMail } from '../mail/sendMail.js';
 import { deservesMail, noticeMail } from './noticeMail.js';
-import { abandonFailedMail, claimMail, reopenMail, settleMail } from './queries/outbox.js';
+import {
+  abandonFailedMail,
+  claimMail,
+  isMailWaiting,
+  reopenMail,
+  settleMail,
+} from './queries/outbox.js';
 
 const MAILS_PER_JOB = 4;
-const RETRY_FOR = 3 * DAY;
+const RETRY_FOR = 5 * DAY;
 
 export const queueMail = tx => enqueue(tx, 'mailNotices', {});
+
+const queueWaitingMail = async db => {
+  if (await isMailWaiting(db)) await queueMail(db);
+};
 
 // Any other refusal, such as of our own sign-in, can be mended at our end and is worth retrying.
 const isRefusedAddress = ({ command, responseCode }) =>
@@ -33,11 +43,12 @@ export const mailNotices = async services => {
   const done = await Promise.all(notices.map(notice => tryMailing(services, notice)));
   const ids = notices.map(notice => notice.id);
   const failedIds = ids.filter((id, index) => !done[index]);
-  const moreWaiting = await settleMail(services.db, ids, failedIds);
-  if (moreWaiting) await queueMail(services.db);
+  await settleMail(services.db, ids, failedIds);
+  await queueWaitingMail(services.db);
 };
 
 export const retryUnsentMail = async ({ db, clock }) => {
   await abandonFailedMail(db, new Date(clock.now() - RETRY_FOR));
-  if (await reopenMail(db)) await queueMail(db);
+  await reopenMail(db);
+  await queueWaitingMail(db);
 };

@@ -28,34 +28,24 @@ export const claimMail = (db, limit) =>
     LEFT JOIN appointments ON appointments.id = claimed.appointment_id
     ${moveHistory}`);
 
-/** Releases claimed mail, and tells whether any other is waiting. */
-export const settleMail = async (db, claimedIds, failedIds) => {
-  const { moreWaiting } = await db.one(sql`
-    WITH settled AS (
-      UPDATE notifications SET mail_state = CASE WHEN id = ANY (${failedIds}) THEN 'failed' END
-      WHERE id = ANY (${claimedIds}) AND mail_state IS NOT NULL
-    )
-    SELECT min(position) IS NOT NULL AS more_waiting
-    FROM notifications WHERE mail_state = 'waiting'`);
-  return moreWaiting;
-};
+export const settleMail = (db, claimedIds, failedIds) =>
+  db.run(sql`
+    UPDATE notifications SET mail_state = CASE WHEN id = ANY (${failedIds}) THEN 'failed' END
+    WHERE id = ANY (${claimedIds}) AND mail_state IS NOT NULL`);
+
+export const isMailWaiting = async db =>
+  (await db.run(
+    sql`SELECT FROM notifications WHERE mail_state = 'waiting' ORDER BY position LIMIT 1`,
+  )) > 0;
 
 export const abandonFailedMail = (db, madeBefore) =>
   db.run(sql`
     UPDATE notifications SET mail_state = NULL
     WHERE mail_state = 'failed' AND created_at < ${madeBefore}`);
 
-/**
- * Puts back the mail that failed or whose sender died, and tells whether any is unsent. A claim
- * runs on real time and outlasts the mailer's timeouts.
- */
-export const reopenMail = async db => {
-  const { anyUnsent } = await db.one(sql`
-    WITH reopened AS (
-      UPDATE notifications SET mail_state = 'waiting'
-      WHERE mail_state = 'failed'
-        OR (mail_state = 'sending' AND mail_claimed_at < now() - interval '55 seconds')
-    )
-    SELECT count(*) > 0 AS any_unsent FROM notifications WHERE mail_state IS NOT NULL`);
-  return anyUnsent;
-};
+/** Puts back mail that failed, or whose sender died. A claim lapses in real time. */
+export const reopenMail = db =>
+  db.run(sql`
+    UPDATE notifications SET mail_state = 'waiting'
+    WHERE mail_state = 'failed'
+      OR (mail_state = 'sending' AND mail_claimed_at < now() - interval '45 seconds')`);
