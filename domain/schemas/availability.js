@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { datesFromTo, daysBetween } from '../time.js';
 import { appointmentSchema } from './appointments.js';
 import { calendarDate, instant, wallTime } from './fields.js';
 
@@ -10,7 +11,7 @@ const endsAfterStart = [
 
 const blockSchema = z.object({ weekday: z.int().min(0).max(6), ...span }).refine(...endsAfterStart);
 
-export const timeOffSchema = z.object({ date: calendarDate, ...span }).refine(...endsAfterStart);
+const timeOffSchema = z.object({ date: calendarDate, ...span }).refine(...endsAfterStart);
 
 const refuseOverlaps = (blocks, context) => {
   blocks.forEach((block, index) => {
@@ -28,7 +29,23 @@ const refuseOverlaps = (blocks, context) => {
   });
 };
 
-export const MAX_BLOCKED_DATES = 400;
+const MAX_BLOCKED_DATES = 400;
+
+const dateFrom = today => calendarDate.refine(date => date >= today, 'past_date');
+
+export const hoursOffSchema = today => timeOffSchema.safeExtend({ date: dateFrom(today) });
+
+/** Turns a first and an optional last day into the list of dates. */
+export const daysOffSchema = today =>
+  z
+    .object({ first: dateFrom(today), last: calendarDate.or(z.literal('')) })
+    .transform(({ first, last }) => ({ first, last: last || first }))
+    .refine(({ first, last }) => first <= last, { path: ['last'], error: 'ends_before_start' })
+    .refine(({ first, last }) => daysBetween(first, last) <= 365, {
+      path: ['last'],
+      error: 'over_a_year',
+    })
+    .transform(({ first, last }) => datesFromTo(first, last));
 
 export const availabilityChangeSchema = z.object({
   sessionMinutes: z.int().min(15).max(180).default(50),

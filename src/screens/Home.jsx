@@ -1,24 +1,21 @@
-import { useTranslation } from 'react-i18next';
+import Concerns from '../components/home/Concerns.jsx';
+import SessionsAhead from '../components/home/SessionsAhead.jsx';
+import Columns from '../components/layout/Columns.jsx';
 import Screen from '../components/layout/Screen.jsx';
-import { Avatar, Button, Card, Placeholder } from '../components/ui/index.js';
-import { useOpenTab } from '../hooks/useRoutes.js';
+import { Avatar } from '../components/ui/index.js';
+import { useGreeting } from '../hooks/useGreeting.js';
 import { useUser } from '../store/account.js';
 
 const Home = () => {
-  const { t } = useTranslation();
-  const user = useUser();
-  const openTab = useOpenTab();
+  const { displayName } = useUser();
   return (
-    <Screen title={user.displayName} leading={<Avatar name={user.displayName} size={44} />}>
-      <Card>
-        <Placeholder
-          icon="people-outline"
-          title={t('booking.home.emptyTitle')}
-          hint={t('booking.home.emptyHint')}
-        >
-          <Button label={t('booking.findPsychologist')} onPress={() => openTab('Find')} />
-        </Placeholder>
-      </Card>
+    <Screen
+      width="wide"
+      overline={useGreeting()}
+      title={displayName}
+      leading={<Avatar name={displayName} size={44} />}
+    >
+      <Columns first={<SessionsAhead />} second={<Concerns />} />
     </Screen>
   );
 };

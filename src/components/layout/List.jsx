@@ -26,6 +26,7 @@ const List = ({
   items = query.data ?? [],
   renderItem,
   header,
+  after,
   empty,
   skeleton,
   width = 'content',
@@ -67,6 +68,7 @@ const List = ({
           onPress={query.fetchNextPage}
         />
       )}
+      {after}
     </Stack>
   );
 

@@ -4,6 +4,7 @@ export { default as Callout } from './Callout.jsx';
 export { default as Card } from './Card.jsx';
 export { default as Chip } from './Chip.jsx';
 export { default as Fact } from './Fact.jsx';
+export { default as Grid } from './Grid.jsx';
 export { default as Icon } from './Icon.jsx';
 export { default as IconButton } from './IconButton.jsx';
 export { default as IconDisc } from './IconDisc.jsx';

@@ -1,0 +1,25 @@
+import { useTranslation } from 'react-i18next';
+import JoinButton from '../call/JoinButton.jsx';
+import DetailsLink from '../sessions/DetailsLink.jsx';
+import SessionHeading from '../sessions/SessionHeading.jsx';
+import { Card, Section } from '../ui/index.js';
+import Countdown from './Countdown.jsx';
+
+const NextSession = ({ session }) => {
+  const { t } = useTranslation();
+  return (
+    <Card tinted compact>
+      <Section
+        gap="sm"
+        title={t('booking.home.nextSession')}
+        action={<DetailsLink id={session.id} />}
+      >
+        <SessionHeading session={session} />
+      </Section>
+      <Countdown to={session.startsAt} />
+      <JoinButton session={session} />
+    </Card>
+  );
+};
+
+export default NextSession;

@@ -1,0 +1,66 @@
+import { weekdayName } from '@alento/domain/time.js';
+import { withAnotherBlock } from '@alento/domain/weeklyHours.js';
+import { useTranslation } from 'react-i18next';
+import { capitalize } from '../../hooks/useFormat.js';
+import { IconButton, Row, Stack, Text } from '../ui/index.js';
+import TimeField from './TimeField.jsx';
+
+const DayHours = ({ form, weekday, onCopy }) => {
+  const { t, i18n } = useTranslation();
+  const day = capitalize(weekdayName(weekday, i18n.language));
+  const { value: blocks, onChange: setBlocks } = form.field('blocks');
+  const positions = blocks.flatMap((block, position) =>
+    block.weekday === weekday ? [position] : [],
+  );
+
+  return (
+    <Stack gap="sm">
+      <Row gap="xs">
+        <Text variant="strong" heading={3} grow>
+          {day}
+        </Text>
+        {positions.length > 0 ? (
+          <IconButton
+            plain
+            icon="copy-outline"
+            color="link"
+            label={t('practice.hours.copy', { day })}
+            onPress={onCopy}
+          />
+        ) : (
+          <Text variant="small" color="secondary">
+            {t('practice.hours.none')}
+          </Text>
+        )}
+        <IconButton
+          plain
+          icon="add-circle-outline"
+          color="link"
+          label={t('practice.hours.add', { day })}
+          onPress={() => setBlocks(withAnotherBlock(blocks, weekday))}
+        />
+      </Row>
+      {positions.map(position => (
+        <Row key={position} gap="sm" align="flex-start">
+          <TimeField
+            aria-label={t('practice.hours.from', { day })}
+            {...form.field(`blocks.${position}.startTime`)}
+          />
+          <TimeField
+            aria-label={t('practice.hours.until', { day })}
+            {...form.field(`blocks.${position}.endTime`)}
+          />
+          <IconButton
+            plain
+            icon="trash-outline"
+            color="secondary"
+            label={t('practice.hours.remove', { day })}
+            onPress={() => setBlocks(blocks.filter((_, other) => other !== position))}
+          />
+        </Row>
+      ))}
+    </Stack>
+  );
+};
+
+export default DayHours;

@@ -1,0 +1,25 @@
+import { fitsHours, inNewZone } from '@alento/domain/series.js';
+import { useTranslation } from 'react-i18next';
+import { useAvailability } from '../../api/services/availability.js';
+import { useOpenSeries } from '../../api/services/series.js';
+import { useUser } from '../../store/account.js';
+import SeriesAtRisk from '../series/SeriesAtRisk.jsx';
+import { Callout } from '../ui/index.js';
+
+/** What moving to `timeZone` would do to a psychologist's hours and series. */
+const ZoneChangeWarning = ({ timeZone }) => {
+  const { t } = useTranslation();
+  const { data: hours } = useAvailability();
+  const { data: open = [] } = useOpenSeries();
+  if (timeZone === useUser().timeZone || !hours) return null;
+  return (
+    <>
+      <Callout message={t('practice.zoneChange')} />
+      <SeriesAtRisk
+        series={open.filter(series => !fitsHours(inNewZone(series, timeZone), hours))}
+      />
+    </>
+  );
+};
+
+export default ZoneChangeWarning;

@@ -1,0 +1,20 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Button, Stack } from '../ui/index.js';
+
+const Preparation = () => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Stack gap="sm">
+      <Button
+        variant="tinted"
+        icon="mic-outline"
+        label={t('booking.details.testDevices')}
+        onPress={() => navigation.navigate('DeviceCheck')}
+      />
+    </Stack>
+  );
+};
+
+export default Preparation;

@@ -1,0 +1,47 @@
+import { useTranslation } from 'react-i18next';
+import { usePsychologist } from '../api/services/psychologists.js';
+import PsychologistAbout from '../components/booking/PsychologistAbout.jsx';
+import PsychologistIntro from '../components/booking/PsychologistIntro.jsx';
+import TimePicker from '../components/booking/TimePicker.jsx';
+import Columns from '../components/layout/Columns.jsx';
+import Loaded from '../components/layout/Loaded.jsx';
+import Screen from '../components/layout/Screen.jsx';
+import { Skeleton } from '../components/ui/index.js';
+import { useWideWindow } from '../hooks/useWideWindow.js';
+
+const PsychologistDetail = ({ route: { params }, navigation }) => {
+  const { t } = useTranslation();
+  // Someone who came to book again need not scroll past a bio that they know.
+  const timesFirst = !useWideWindow() && params.show === 'times';
+  const confirm = ({ startsAt }) =>
+    navigation.navigate('ConfirmBooking', { id: params.id, startsAt });
+
+  return (
+    <Screen width="wide" title={t('booking.detail.title')}>
+      <Loaded query={usePsychologist(params.id)} skeleton={<Skeleton height={200} />}>
+        {psychologist => (
+          <Columns
+            first={
+              <>
+                <PsychologistIntro psychologist={psychologist} />
+                {!timesFirst && <PsychologistAbout psychologist={psychologist} />}
+              </>
+            }
+            second={
+              <>
+                <TimePicker
+                  psychologistId={psychologist.id}
+                  closedToNewClients={!psychologist.acceptingNewClients}
+                  onPick={confirm}
+                />
+                {timesFirst && <PsychologistAbout psychologist={psychologist} />}
+              </>
+            }
+          />
+        )}
+      </Loaded>
+    </Screen>
+  );
+};
+
+export default PsychologistDetail;

@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next';
+import Loaded from '../../components/layout/Loaded.jsx';
+import Screen from '../../components/layout/Screen.jsx';
+import AgendaControls from '../../components/practice/AgendaControls.jsx';
+import AgendaDays from '../../components/practice/AgendaDays.jsx';
+import HoursInvite from '../../components/practice/HoursInvite.jsx';
+import SeriesList from '../../components/series/SeriesList.jsx';
+import { useAgendaPeriod } from '../../hooks/useAgendaPeriod.js';
+
+const Agenda = () => {
+  const { t } = useTranslation();
+  const period = useAgendaPeriod();
+  return (
+    <Screen width="wide" title={t('common.tabs.Agenda')}>
+      <HoursInvite />
+      <SeriesList
+        status="requested"
+        title={t('practice.agenda.requests')}
+        hint={t('practice.agenda.requestsHint')}
+      />
+      <AgendaControls period={period} />
+      <Loaded query={period.week}>
+        {({ sessions }) => <AgendaDays dates={period.dates} sessions={sessions} />}
+      </Loaded>
+      <SeriesList status="accepted" title={t('booking.series.title')} />
+    </Screen>
+  );
+};
+
+export default Agenda;
