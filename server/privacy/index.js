@@ -1,1 +1,4 @@
-export default {};
+import { routes } from './routes.js';
+import { mailDeletionWarning, warnReviewers } from './warnReviewers.js';
+
+export default { routes, tasks: { mailDeletionWarning }, sweeps: [warnReviewers] };
