@@ -1,6 +1,9 @@
 import * as z from 'zod';
 import { APP_LANGUAGES, ROLES } from '../vocabulary.js';
-import { calendarDate, id, instant } from './fields.js';
+import { calendarDate, choice, id, instant, line, timeZone } from './fields.js';
+
+/** Only a server command makes a reviewer. */
+export const SIGN_UP_ROLES = ['client', 'psychologist'];
 
 export const userSchema = z.object({
   id,
@@ -21,3 +24,19 @@ export const signInSchema = z.object({
   refreshToken: z.string(),
   user: userSchema.nullable(),
 });
+
+const profileDetailsSchema = z.object({
+  displayName: line(80).min(1),
+  birthDate: calendarDate,
+  timeZone,
+  language: choice(APP_LANGUAGES),
+});
+
+export const newProfileSchema = profileDetailsSchema.extend({
+  role: choice(SIGN_UP_ROLES),
+  consent: z.literal(true, 'consent_needed'),
+});
+
+export const profileChangesSchema = profileDetailsSchema
+  .extend({ remindersEnabled: z.boolean() })
+  .partial();

@@ -1,6 +1,8 @@
 import { listDevices } from './deviceQueries.js';
+import { findSecurity } from './queries.js';
 
 export const personalData = async ({ db }, user) => ({
   profile: user,
-  devices: await listDevices(db, user.id),
+  security: await findSecurity(db, user.id),
+  devices: (await listDevices(db, user.id)).map(({ current, ...device }) => device),
 });

@@ -38,14 +38,35 @@ export const insertUser = (db, user) =>
       ${user.language}, ${user.consentedAt}, ${user.createdAt})
     ON CONFLICT DO NOTHING`);
 
-export const insertDevice = (db, accountId) =>
-  db.one(sql`INSERT INTO devices (account_id) VALUES (${accountId}) RETURNING id`);
+export const lockUser = (tx, id) =>
+  tx.one(sql`
+    SELECT ${userColumns} FROM accounts JOIN users USING (id) WHERE id = ${id}
+    FOR NO KEY UPDATE OF users`);
 
-export const insertTokens = (db, deviceId, { accessDigest, refreshDigest }) =>
+export const updateUser = (db, user) =>
   db.run(sql`
-    WITH access AS (
-      INSERT INTO access_tokens (digest, device_id, expires_at)
-      VALUES (${accessDigest}, ${deviceId}, now() + interval '15 minutes')
-    )
-    INSERT INTO refresh_tokens (digest, device_id, expires_at)
-    VALUES (${refreshDigest}, ${deviceId}, now() + interval '90 days')`);
+    UPDATE users
+    SET display_name = ${user.displayName}, birth_date = ${user.birthDate},
+      time_zone = ${user.timeZone}, language = ${user.language},
+      reminders_enabled = ${user.remindersEnabled}
+    WHERE id = ${user.id}`);
+
+export const findAccount = (db, email) =>
+  db.one(sql`SELECT id, password_hash FROM accounts WHERE email = ${email}`);
+
+/** Keeps the password as it is until the transaction ends. Gives 0 if it has changed already. */
+export const holdPassword = (tx, { id, passwordHash }) =>
+  tx.run(sql`SELECT FROM accounts WHERE id = ${id} AND password_hash = ${passwordHash} FOR SHARE`);
+
+export const updatePassword = (db, id, passwordHash) =>
+  db.run(sql`UPDATE accounts SET password_hash = ${passwordHash} WHERE id = ${id}`);
+
+export const updateEmail = (db, id, email) =>
+  db.run(sql`UPDATE accounts SET email = ${email} WHERE id = ${id}`);
+
+export const findSecurity = (db, id) =>
+  db.one(sql`
+    SELECT password_hash IS NOT NULL AS has_password,
+      EXISTS (SELECT FROM authenticators WHERE account_id = id AND confirmed) AS two_step_on,
+      (SELECT count(*) FROM recovery_codes WHERE account_id = id) AS recovery_codes_left
+    FROM accounts WHERE id = ${id}`);

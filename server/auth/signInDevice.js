@@ -1,16 +1,11 @@
-import { randomBytes } from 'node:crypto';
-import { digestOf } from '../infrastructure/digest.js';
-import { findUser, insertDevice, insertTokens } from './queries.js';
-
-const newToken = () => randomBytes(32).toString('base64url');
+import { describeDevice } from './describeDevice.js';
+import { insertDevice } from './deviceQueries.js';
+import { findUser } from './queries.js';
+import { issueFirstTokens } from './tokens.js';
 
 /** Opens the account on a new device. The caller has already proved who is asking. */
-export const signInDevice = async ({ settings }, tx, accountId) => {
-  const device = await insertDevice(tx, accountId);
-  const [accessToken, refreshToken] = [newToken(), newToken()];
-  await insertTokens(tx, device.id, {
-    accessDigest: digestOf(settings, accessToken),
-    refreshDigest: digestOf(settings, refreshToken),
-  });
-  return { accessToken, refreshToken, user: await findUser(tx, accountId) };
+export const signInDevice = async (services, tx, accountId, userAgent) => {
+  const device = await insertDevice(tx, accountId, describeDevice(userAgent));
+  const tokens = await issueFirstTokens(services, tx, device.id);
+  return { ...tokens, user: await findUser(tx, accountId) };
 };

@@ -27,9 +27,15 @@ CREATE TABLE users (
 CREATE TABLE devices (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   account_id uuid NOT NULL REFERENCES accounts ON DELETE CASCADE,
-  signed_in_at timestamptz NOT NULL DEFAULT now()
+  system text,
+  browser text,
+  -- The newest refresh token that the device has presented. Earlier ones are spent.
+  used_generation integer NOT NULL DEFAULT 0,
+  signed_in_at timestamptz NOT NULL DEFAULT now(),
+  last_seen_at timestamptz NOT NULL DEFAULT now()
 );
 CREATE INDEX ON devices (account_id);
+CREATE INDEX ON devices (last_seen_at);
 
 CREATE TABLE access_tokens (
   digest bytea PRIMARY KEY,
@@ -41,6 +47,38 @@ CREATE INDEX ON access_tokens (device_id);
 CREATE TABLE refresh_tokens (
   digest bytea PRIMARY KEY,
   device_id uuid NOT NULL REFERENCES devices ON DELETE CASCADE,
+  generation integer NOT NULL,
   expires_at timestamptz NOT NULL
 );
 CREATE INDEX ON refresh_tokens (device_id);
+CREATE INDEX ON refresh_tokens (expires_at);
+
+-- The last tokens of devices that stayed away too long. If one comes back it learns that its
+-- sign-in expired, and keeps its unsent entries; a device that was signed out wipes them.
+CREATE TABLE lapsed_tokens (
+  digest bytea PRIMARY KEY,
+  account_id uuid NOT NULL REFERENCES accounts ON DELETE CASCADE
+);
+CREATE INDEX ON lapsed_tokens (account_id);
+
+-- A code proves a claim, such as owning an address. Neither is stored in the clear.
+CREATE TABLE mailed_codes (
+  claim_digest bytea PRIMARY KEY,
+  code_digest bytea NOT NULL,
+  tries_left integer NOT NULL,
+  expires_at timestamptz NOT NULL
+);
+
+-- Two-step sign-in is on once a first code has confirmed the authenticator.
+CREATE TABLE authenticators (
+  account_id uuid PRIMARY KEY REFERENCES accounts ON DELETE CASCADE,
+  sealed_secret bytea NOT NULL,
+  confirmed boolean NOT NULL DEFAULT false,
+  used_time_step bigint NOT NULL DEFAULT 0
+);
+
+CREATE TABLE recovery_codes (
+  account_id uuid REFERENCES authenticators ON DELETE CASCADE,
+  digest bytea,
+  PRIMARY KEY (account_id, digest)
+);
