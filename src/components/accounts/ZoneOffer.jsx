@@ -1,0 +1,17 @@
+import { lazy, Suspense } from 'react';
+import { useZoneOffer } from '../../hooks/useZoneOffer.js';
+
+const ZoneOfferCard = lazy(() => import('./ZoneOfferCard.jsx'));
+
+const ZoneOffer = () => {
+  const { zone, decline } = useZoneOffer();
+  return (
+    zone && (
+      <Suspense>
+        <ZoneOfferCard zone={zone} onDecline={decline} />
+      </Suspense>
+    )
+  );
+};
+
+export default ZoneOffer;
