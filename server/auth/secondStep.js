@@ -1,6 +1,5 @@
 // The two kinds of second step: a code from an authenticator app, and a recovery code.
 import { randomInt } from 'node:crypto';
-import { CODE_LENGTH } from '@alento/domain/schemas/credentials.js';
 import { TOTP } from 'otpauth';
 import { digestOf } from '../infrastructure/digest.js';
 import { limitFailures, WRONG_SECOND_STEPS } from './limits.js';
@@ -11,6 +10,7 @@ import {
   spendTimeStep,
 } from './twoStepQueries.js';
 
+const APP_CODE = /^\d{6}$/;
 const RECOVERY_CODES = 10;
 const RECOVERY_CODE_LENGTH = 12;
 // Without 0, O, 1, I and L, which are mistaken for each other on paper.
@@ -44,7 +44,7 @@ const spendAppCode = ({ db, sealer }, { accountId, sealedSecret }, token) => {
 /** Whether the code is right. Either kind works once. */
 export const spendSecondStep = (services, authenticator, code) =>
   limitFailures(services, WRONG_SECOND_STEPS, authenticator.accountId, () =>
-    code.length === CODE_LENGTH
+    APP_CODE.test(code)
       ? spendAppCode(services, authenticator, code)
       : deleteRecoveryCode(services.db, authenticator.accountId, digestOf(services.settings, code)),
   );
