@@ -1,0 +1,46 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { serverAddress } from '../../api/transport.js';
+import { radius, shadows, space, themedStyles } from '../../theme/index.js';
+import { Icon, Tappable } from '../ui/index.js';
+import Cover from './Cover.jsx';
+import Player from './Player.jsx';
+
+/** The cover, which for a video gives way to the player. No data is spent before that tap. */
+const ItemPicture = ({ item }) => {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const [started, setStarted] = useState(false);
+  if (!item.videoUrl) return <Cover item={item} height={168} style={styles.cover} />;
+  if (started) return <Player uri={serverAddress(item.videoUrl)} />;
+  return (
+    <Tappable
+      aria-label={t('content.video.play')}
+      onPress={() => setStarted(true)}
+      style={styles.cover}
+    >
+      <Cover item={item} height={196} style={styles.cover}>
+        <View style={styles.play}>
+          <Icon name="play" size={30} color="deep" />
+        </View>
+      </Cover>
+    </Tappable>
+  );
+};
+
+const useStyles = themedStyles(colors => ({
+  cover: { borderRadius: radius.lg },
+  play: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: 64,
+    height: 64,
+    paddingLeft: space.xs,
+    borderRadius: radius.pill,
+    backgroundColor: colors.card,
+    ...shadows.medium,
+  },
+}));
+
+export default ItemPicture;
