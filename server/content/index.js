@@ -1,5 +1,6 @@
 import { deskRoutes } from './deskRoutes.js';
 import { libraryRoutes, savedRoutes } from './routes.js';
+import { deliverStarterLibrary } from './starter/deliverStarterLibrary.js';
 import { dropAbandonedUploads } from './videoUpload.js';
 
 const routes = (router, services) => {
@@ -8,4 +9,4 @@ const routes = (router, services) => {
   deskRoutes(router, services);
 };
 
-export default { routes, sweeps: [dropAbandonedUploads] };
+export default { routes, prepare: deliverStarterLibrary, sweeps: [dropAbandonedUploads] };
