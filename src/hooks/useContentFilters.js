@@ -1,19 +1,22 @@
 import { useState } from 'react';
-import { useDebounced } from './useDebounced.js';
+import { useSearchText } from './useSearchText.js';
 
-/** `values` holds the filters that are set, with the search as it stood when typing last paused. */
+/** `values` is what to ask the server for. Spread `search` and `choice(name)` onto their controls. */
 export const useContentFilters = () => {
   const [chosen, setChosen] = useState({});
-  const q = useDebounced(chosen.q?.trim());
-  const active = Object.entries({ ...chosen, q }).filter(([, value]) => value);
+  const { text, setText, searched } = useSearchText();
+  const values = { ...chosen, q: searched };
   return {
-    values: Object.fromEntries(active),
-    narrowed: active.length > 0,
-    /** Spread onto the control that sets this filter. */
-    control: name => ({
+    values,
+    narrowed: Object.values(values).some(Boolean),
+    search: { value: text, onChange: setText },
+    choice: name => ({
       value: chosen[name] ?? '',
-      onChange: value => setChosen({ ...chosen, [name]: value }),
+      onChange: value => setChosen({ ...chosen, [name]: value || undefined }),
     }),
-    clear: () => setChosen({}),
+    clear: () => {
+      setChosen({});
+      setText('');
+    },
   };
 };

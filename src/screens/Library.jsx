@@ -21,13 +21,13 @@ const Library = ({ navigation }) => {
 
   const header = (
     <>
-      <SearchBox label={t('content.search')} {...filters.control('q')} />
-      <Segments label={t('content.format')} options={types} {...filters.control('type')} />
+      <SearchBox label={t('content.search')} {...filters.search} />
+      <Segments label={t('content.format')} options={types} {...filters.choice('type')} />
       <FilterChips
         label={t('content.topics')}
         all={t('content.library.allTopics')}
         options={topicOptions(t)}
-        {...filters.control('topic')}
+        {...filters.choice('topic')}
       />
     </>
   );

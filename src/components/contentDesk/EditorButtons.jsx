@@ -1,8 +1,22 @@
 import { useTranslation } from 'react-i18next';
 import { useWideWindow } from '../../hooks/useWideWindow.js';
+import SendingBar from '../applications/SendingBar.jsx';
 import ActionFailure from '../layout/ActionFailure.jsx';
-import { Button, Row } from '../ui/index.js';
-import UploadProgress from './UploadProgress.jsx';
+import { Button, Row, Stack } from '../ui/index.js';
+
+const UploadProgress = ({ upload }) => (
+  <Row>
+    <Stack grow>
+      <SendingBar progress={upload.progress} />
+    </Stack>
+    <Button
+      small
+      variant="outline"
+      label={useTranslation().t('content.editor.stopUpload')}
+      onPress={upload.stop}
+    />
+  </Row>
+);
 
 const EditorButtons = ({ editor: { form, item, upload, save, publish } }) => {
   const { t } = useTranslation();

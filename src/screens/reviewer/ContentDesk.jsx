@@ -22,17 +22,13 @@ const ContentDesk = ({ navigation }) => {
 
   const header = (
     <>
-      <SearchBox label={t('content.search')} {...filters.control('q')} />
-      <Segments
-        label={t('content.desk.status')}
-        options={statuses}
-        {...filters.control('status')}
-      />
+      <SearchBox label={t('content.search')} {...filters.search} />
+      <Segments label={t('content.desk.status')} options={statuses} {...filters.choice('status')} />
       <FilterChips
         label={t('content.language')}
         all={t('content.desk.allLanguages')}
         options={languageOptions(t)}
-        {...filters.control('language')}
+        {...filters.choice('language')}
       />
     </>
   );
