@@ -1,1 +1,4 @@
-export const callPorts = () => ({});
+import { createMemoryRoom } from '../../../../dev/standIns/memoryRoom.js';
+import { createFakeMedia } from './fakeMedia.js';
+
+export const callPorts = () => ({ room: createMemoryRoom().client, media: createFakeMedia() });
