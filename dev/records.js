@@ -7,6 +7,9 @@ import sql from 'sql-template-tag';
 import { ensureAccount, findUser, insertUser } from '../server/auth/queries.js';
 import { refreshNextFree } from '../server/availability/nextFree.js';
 
+export const findUserByEmail = ({ db }, email) =>
+  db.one(sql`SELECT id, role FROM accounts JOIN users USING (id) WHERE email = ${email}`);
+
 export const addUser = async (
   { db, clock },
   { email = `${randomUUID()}@example.test`, password, ...profile },

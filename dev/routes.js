@@ -8,6 +8,8 @@ import { answerError } from '../server/http/answerError.js';
 import { body, query } from '../server/http/contract.js';
 import { wholeList } from '../server/http/paging.js';
 import { moveClock, runQueuedJobs } from './dueWork.js';
+import { TEST_LOGINS, TEST_PASSWORD } from './logins.js';
+import { startSessionNow } from './sessionNow.js';
 
 const clockSchema = z.object({ now: instant.nullable(), running: z.boolean().optional() });
 
@@ -34,6 +36,10 @@ export const devRoutes = (services, inbox) => {
     await runQueuedJobs(services);
     res.json(wholeList(inbox.to(req.valid.to)));
   });
+
+  router.get('/logins', (req, res) => res.json({ logins: TEST_LOGINS, password: TEST_PASSWORD }));
+
+  router.post('/session-now', async (req, res) => res.json(await startSessionNow(services)));
 
   return router.use(
     express.static(fileURLToPath(new URL('page', import.meta.url))),

@@ -4,6 +4,7 @@ import availability from './availability/index.js';
 import content from './content/index.js';
 import infrastructure from './infrastructure/index.js';
 import notifications from './notifications/index.js';
+import phoneLinks from './phoneLinks/index.js';
 import privacy from './privacy/index.js';
 import psychologists from './psychologists/index.js';
 import rooms from './rooms/index.js';
@@ -20,6 +21,7 @@ import wellbeing from './wellbeing/index.js';
  */
 export const features = [
   infrastructure,
+  phoneLinks,
   auth,
   psychologists,
   appointments,

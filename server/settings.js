@@ -37,6 +37,16 @@ const environmentSchema = z.object({
     .int()
     .min(0)
     .default(0),
+  APPLE_TEAM_ID: z
+    .string(expecting('the ten characters of an Apple team id'))
+    .toUpperCase()
+    .regex(/^[A-Z0-9]{10}$/)
+    .optional(),
+  ANDROID_FINGERPRINT: z
+    .string(expecting('a SHA-256 fingerprint like AB:CD:…'))
+    .toUpperCase()
+    .regex(/^([0-9A-F]{2}:){31}[0-9A-F]{2}$/)
+    .optional(),
 });
 
 export class SettingsError extends Error {}
@@ -65,6 +75,8 @@ export const readSettings = environment => {
     mediaDir: resolve(data.MEDIA_DIR),
     currency: data.CURRENCY,
     trustProxy: data.TRUST_PROXY,
+    appleTeamId: data.APPLE_TEAM_ID,
+    androidFingerprint: data.ANDROID_FINGERPRINT,
   };
 };
 

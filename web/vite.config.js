@@ -13,6 +13,7 @@ const offlineStart = () =>
     injectRegister: 'script-defer',
     workbox: {
       globPatterns: ['**/*.{js,css,html,svg,woff2,ttf}'],
+      importScripts: ['notification-taps.js'],
       clientsClaim: true,
       skipWaiting: true,
       sourcemap: false,

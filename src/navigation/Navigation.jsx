@@ -4,7 +4,7 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { Suspense, useMemo, useState } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import Toast from '../components/layout/Toast.jsx';
 import { useWideWindow } from '../hooks/useWideWindow.js';
 import { ports } from '../ports/index.js';
@@ -52,7 +52,7 @@ const Navigation = () => {
       onReady={notePlace}
       onStateChange={notePlace}
     >
-      <View style={[styles.window, hidden && styles.hidden]}>
+      <View aria-hidden={hidden} style={[styles.window, hidden && styles.hidden]}>
         {showsRail && <SideRail tabs={tabs} current={place.tab ?? tabs[0].name} />}
         <ScreenStack audience={audience} userId={userId} />
       </View>
@@ -68,7 +68,11 @@ const Navigation = () => {
 
 const useStyles = themedStyles(colors => ({
   window: { flex: 1, flexDirection: 'row', backgroundColor: colors.page },
-  hidden: { display: 'none' },
+  // On iOS, display: 'none' would unmount every native view and lose its state.
+  hidden: Platform.select({
+    web: { display: 'none' },
+    default: { opacity: 0, pointerEvents: 'none' },
+  }),
 }));
 
 export default Navigation;

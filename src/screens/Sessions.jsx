@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useSessions } from '../api/services/appointments.js';
 import List from '../components/layout/List.jsx';
 import Screen from '../components/layout/Screen.jsx';
+import PermissionInvite from '../components/notifications/PermissionInvite.jsx';
 import SeriesList from '../components/series/SeriesList.jsx';
 import NothingBooked from '../components/sessions/NothingBooked.jsx';
 import SessionCard from '../components/sessions/SessionCard.jsx';
@@ -11,6 +12,7 @@ const Sessions = ({ route, navigation }) => {
   const { t } = useTranslation();
   const when = route.params?.when === 'past' ? 'past' : 'upcoming';
   const upcoming = when === 'upcoming';
+  const sessions = useSessions(when);
   const lists = [
     { value: 'upcoming', label: t('booking.sessions.upcoming') },
     { value: 'past', label: t('booking.sessions.past') },
@@ -19,14 +21,17 @@ const Sessions = ({ route, navigation }) => {
   return (
     <Screen title={t('common.tabs.Sessions')} scroll={false}>
       <List
-        query={useSessions(when)}
+        query={sessions}
         header={
-          <Segments
-            label={t('common.tabs.Sessions')}
-            options={lists}
-            value={when}
-            onChange={list => navigation.setParams({ when: list })}
-          />
+          <>
+            <Segments
+              label={t('common.tabs.Sessions')}
+              options={lists}
+              value={when}
+              onChange={list => navigation.setParams({ when: list })}
+            />
+            {upcoming && sessions.data?.length > 0 && <PermissionInvite />}
+          </>
         }
         renderItem={session => <SessionCard session={session} />}
         skeleton={<Skeleton height={180} />}

@@ -31,6 +31,8 @@ const TextField = ({
           value={value}
           onChangeText={onChange}
           multiline={multiline}
+          // iOS lifts a text view above the keyboard only if it does not scroll by itself.
+          scrollEnabled={!multiline}
           secureTextEntry={secret && !revealed}
           // On a shared device the browser must not offer what the last person wrote.
           autoComplete="off"

@@ -8,7 +8,7 @@ import { columnStyle, useBottomClearance } from './column.js';
  * `width` is a key of maxWidths. Pass `scroll={false}` when the child is a List. Other props go
  * to ScreenHeader.
  */
-const Screen = ({ width = 'content', scroll = true, footer, children, ...header }) => {
+const Screen = ({ width = 'content', scroll = true, scrollRef, footer, children, ...header }) => {
   const styles = useStyles();
   const clearance = useBottomClearance();
   return (
@@ -16,6 +16,7 @@ const Screen = ({ width = 'content', scroll = true, footer, children, ...header 
       <ScreenHeader width={width} {...header} />
       {scroll ? (
         <ScrollView
+          ref={scrollRef}
           // Lets a keyboard scroll a page that holds only text.
           tabIndex={0}
           keyboardShouldPersistTaps="handled"

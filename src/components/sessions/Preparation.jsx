@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import AddToCalendar from '../notifications/AddToCalendar.jsx';
 import { Button, Stack } from '../ui/index.js';
 
-const Preparation = () => {
+const Preparation = ({ session }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
@@ -13,6 +14,7 @@ const Preparation = () => {
         label={t('booking.details.testDevices')}
         onPress={() => navigation.navigate('DeviceCheck')}
       />
+      <AddToCalendar session={session} />
     </Stack>
   );
 };

@@ -8,6 +8,7 @@ const Text = ({ variant = 'body', color = 'text', center, grow, heading, style, 
     <NativeText
       role={heading && 'heading'}
       aria-level={heading}
+      maxFontSizeMultiplier={2}
       style={[
         styles.base,
         styles[variant],

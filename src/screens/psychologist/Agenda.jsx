@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
+import ApplicationStatus from '../../components/applications/ApplicationStatus.jsx';
 import Loaded from '../../components/layout/Loaded.jsx';
 import Screen from '../../components/layout/Screen.jsx';
+import InboxBell from '../../components/notifications/InboxBell.jsx';
 import AgendaControls from '../../components/practice/AgendaControls.jsx';
 import AgendaDays from '../../components/practice/AgendaDays.jsx';
 import HoursInvite from '../../components/practice/HoursInvite.jsx';
@@ -11,7 +13,8 @@ const Agenda = () => {
   const { t } = useTranslation();
   const period = useAgendaPeriod();
   return (
-    <Screen width="wide" title={t('common.tabs.Agenda')}>
+    <Screen width="wide" title={t('common.tabs.Agenda')} actions={<InboxBell />}>
+      <ApplicationStatus />
       <HoursInvite />
       <SeriesList
         status="requested"
