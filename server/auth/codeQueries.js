@@ -19,5 +19,8 @@ export const deleteCode = (db, { claimDigest, codeDigest }) =>
   db.run(sql`
     DELETE FROM mailed_codes WHERE claim_digest = ${claimDigest} AND code_digest = ${codeDigest}`);
 
+export const deleteClaim = (db, { claimDigest }) =>
+  db.run(sql`DELETE FROM mailed_codes WHERE claim_digest = ${claimDigest}`);
+
 export const deleteExpiredCodes = db =>
   db.run(sql`DELETE FROM mailed_codes WHERE expires_at <= now()`);

@@ -52,3 +52,5 @@ export const codeMatches = (services, claim, code) =>
 /** False when another request spent the code first. */
 export const spendCode = async ({ settings }, tx, claim, code) =>
   (await deleteCode(tx, digestsOf(settings, claim, code))) > 0;
+
+export const discardCode = ({ settings }, tx, claim) => deleteClaim(tx, digestsOf(settings, claim));

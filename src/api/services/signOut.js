@@ -8,12 +8,14 @@ import { send } from '../transport.js';
 const UNTOLD = 'signed-out/';
 
 /** Needs no connection: it leaves a note, which `useTellSignOuts` takes to the server. */
-export const useSignOut = () =>
+export const useSignOut = ({ keepUnsent } = {}) =>
   useMutation({
     mutationFn: async () => {
       // This part of a refresh token can end the sign-in, but not continue it.
       const [deviceId] = useAccount.getState().tokens.refreshToken.split('.');
-      await ports.storage.setItem(UNTOLD + deviceId, 'untold').finally(endSignIn);
+      await ports.storage
+        .setItem(UNTOLD + deviceId, 'untold')
+        .finally(() => endSignIn({ keepUnsent }));
     },
     onSuccess: () => refresh('signOuts'),
     onError: showError,
