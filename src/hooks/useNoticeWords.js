@@ -9,7 +9,7 @@ export const useNoticeWords = () => {
   return useCallback(
     ({ kind, startsAt, previousStartsAt }) => {
       const times = {
-        when: startsAt && format.instant(startsAt),
+        when: startsAt && format.instant(startsAt, 'short'),
         zone: startsAt && format.zone(startsAt),
         before: previousStartsAt && format.instant(previousStartsAt, 'short'),
       };
