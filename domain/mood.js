@@ -1,4 +1,4 @@
-import { daysBetween } from './time.js';
+import { daysBetween, localDate } from './time.js';
 
 export const MOOD_SCORES = [1, 2, 3, 4, 5];
 
@@ -22,6 +22,8 @@ export const EMOTIONS = [
 
 /** The periods of Progress, in days. */
 export const PERIODS = [30, 90];
+
+export const isFutureDate = (date, timeZone, now) => date > localDate(now, timeZone);
 
 export const newestFirst = entries => [...entries].sort((a, b) => (a.date < b.date ? 1 : -1));
 

@@ -1,5 +1,4 @@
-import { newestFirst } from '@alento/domain/mood.js';
-import { localDate } from '@alento/domain/time.js';
+import { isFutureDate, newestFirst } from '@alento/domain/mood.js';
 import { againstRule, conflict } from '../http/errors.js';
 import { extendTrail } from './editTrail.js';
 import { lockMoodMonth, updateMoodMonth } from './queries.js';
@@ -34,7 +33,7 @@ const applyEdit = ({ db, clock, sealer }, client, edit, revise) =>
 
 export const saveMood = async (services, client, save) => {
   const { id, date, score, tags, note, timeZone } = save;
-  if (date > localDate(services.clock.now(), timeZone ?? client.timeZone)) {
+  if (isFutureDate(date, timeZone ?? client.timeZone, services.clock.now())) {
     throw againstRule('future_date', 'A mood cannot be saved for a day that has not come yet.');
   }
   const entry = await applyEdit(services, client, save, (current, editedAt) => ({

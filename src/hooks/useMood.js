@@ -1,10 +1,12 @@
-import { newestFirst } from '@alento/domain/mood.js';
+import { isFutureDate, newestFirst } from '@alento/domain/mood.js';
 import { toIso, toMs } from '@alento/domain/time.js';
 import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
 import { v4 as uuid } from 'uuid';
 import { ApiError } from '../api/errors.js';
 import { sendUnsentMood, useSavedMood } from '../api/services/mood.js';
 import { now } from '../store/clock.js';
+import { useOffline } from '../store/connection.js';
 import { queueMoodEdit, useUnsentMood } from '../store/unsentMood.js';
 import { useFormat } from './useFormat.js';
 
@@ -37,12 +39,21 @@ export const useMood = () => {
   };
 
   return {
-    query,
+    // Unsent entries are worth showing even when the server's list has never loaded.
+    query: { ...query, data: query.data || entries.length > 0 ? entries : undefined },
     entries,
     /** False until it is known, as far as it can be, which days have an entry. */
     ready: loaded && (query.data !== undefined || query.isFetched),
     entryOn: date => entries.find(entry => entry.date === date),
-    save: (date, { score, tags = [], note }) => change(date, { score, tags, note }),
+    save: async (date, { score, tags = [], note }) => {
+      if (isFutureDate(date, timeZone, now())) throw new ApiError({ code: 'future_date' });
+      await change(date, { score, tags, note });
+    },
     remove: date => change(date, { deleted: true }),
   };
+};
+
+export const useSavedMessage = () => {
+  const { t } = useTranslation();
+  return t(useOffline() ? 'wellbeing.mood.savedOffline' : 'wellbeing.mood.saved');
 };

@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { showError } from '../../api/errors.js';
 import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { useToday } from '../../hooks/useFormat.js';
-import { useMood } from '../../hooks/useMood.js';
-import { useOffline } from '../../store/connection.js';
+import { useMood, useSavedMessage } from '../../hooks/useMood.js';
 import { Button, Card, Stack, Text } from '../ui/index.js';
 import FacePicker from './FacePicker.jsx';
 
@@ -19,7 +18,7 @@ const MoodPrompt = () => {
   const [answeredHere, setAnsweredHere] = useState(false);
   useFocusEffect(useCallback(() => () => setAnsweredHere(false), []));
 
-  const savedMessage = t(useOffline() ? 'wellbeing.mood.savedOffline' : 'wellbeing.mood.saved');
+  const savedMessage = useSavedMessage();
   useAnnouncement(answeredHere && entry && savedMessage);
 
   const record = score => {
