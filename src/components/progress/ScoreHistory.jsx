@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import ResultSummary from '../assessments/ResultSummary.jsx';
 import ScoreChange from '../assessments/ScoreChange.jsx';
 import { Card, Tappable } from '../ui/index.js';
@@ -9,7 +8,6 @@ const MOST_CHARTED = 10;
 
 /** `history` is the client's results of every questionnaire, newest first. */
 const ScoreHistory = ({ definitionId, history }) => {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const results = history.filter(result => result.definitionId === definitionId);
   const [latest] = results;
