@@ -5,7 +5,7 @@ import { submitAnswers } from '../../server/wellbeing/results.js';
 import { saveSafetyPlan } from '../../server/wellbeing/safetyPlan.js';
 
 // One character a day, ending yesterday: a slow, uneven recovery. A dot is a skipped day.
-const SCORES = '2212.232..21233.2322.3323...33243.3232.3433.42334.343..34434.4324454.3445';
+const SCORES = '22112223..2212233322233323...33344332233344332233344.44334445544344445544';
 
 const TAGS = {
   1: [['sad', 'overwhelmed']],

@@ -14,6 +14,19 @@ import TodayCheckIn from '../components/wellbeing/TodayCheckIn.jsx';
 import { useMood } from '../hooks/useMood.js';
 import { useWideWindow } from '../hooks/useWideWindow.js';
 
+/** Two columns in a wide window, and one otherwise. */
+const SideBySide = ({ first, children }) => {
+  const wide = useWideWindow();
+  return (
+    <Stack gap="xxl" style={wide && styles.columns}>
+      <Stack grow={wide}>{first}</Stack>
+      <Stack gap="xxl" grow={wide}>
+        {children}
+      </Stack>
+    </Stack>
+  );
+};
+
 const Wellbeing = () => {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -26,27 +39,23 @@ const Wellbeing = () => {
       actions={<HelpLink />}
     >
       <RefusedEdits />
-      <Stack gap="xxl" style={wide && styles.columns}>
-        <Stack gap="xxl" grow={wide}>
-          <TodayCheckIn mood={mood} />
-          <MoodProgress mood={mood} />
-        </Stack>
-        <Stack gap="xxl" grow={wide}>
-          <AssessmentList />
-          <ScoreProgress />
-          <Section title={t('wellbeing.support')}>
-            <Menu>
-              <SafetyPlanRow />
-              <MenuRow
-                icon="book-outline"
-                label={t('wellbeing.library')}
-                hint={t('wellbeing.libraryHint')}
-                onPress={() => navigation.navigate('Library')}
-              />
-            </Menu>
-          </Section>
-        </Stack>
-      </Stack>
+      <SideBySide first={<TodayCheckIn mood={mood} />}>
+        <AssessmentList />
+      </SideBySide>
+      <SideBySide first={<MoodProgress mood={mood} />}>
+        <ScoreProgress />
+        <Section title={t('wellbeing.support')}>
+          <Menu>
+            <SafetyPlanRow />
+            <MenuRow
+              icon="book-outline"
+              label={t('wellbeing.library')}
+              hint={t('wellbeing.libraryHint')}
+              onPress={() => navigation.navigate('Library')}
+            />
+          </Menu>
+        </Section>
+      </SideBySide>
       <PrivateNote />
     </Screen>
   );

@@ -82,7 +82,7 @@ const ScoreChart = ({ definitionId, results }) => {
 };
 
 const styles = StyleSheet.create({
-  scale: { flexDirection: 'column-reverse', maxWidth: 100, paddingTop: DOT },
+  scale: { flexDirection: 'column-reverse', width: 94, paddingTop: DOT },
   band: { justifyContent: 'center' },
 });
 
