@@ -27,7 +27,7 @@ const Outcome = ({ result }) => {
       <ScoreChange result={result} history={history} />
       <Button
         icon="search"
-        label={t('wellbeing.result.findPsychologist')}
+        label={t('booking.findPsychologist')}
         onPress={() => openTab('Find', { specialty: ASSESSMENTS[definitionId].topic })}
       />
       {!riskFlagged && <HelpLink />}
