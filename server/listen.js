@@ -1,11 +1,13 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
+import { HOUR } from '@alento/domain/time.js';
 import { features } from './features.js';
 import { acceptSockets } from './http/sockets.js';
 
 /** Serves the app and the features' sockets. `close` lets requests in progress finish. */
 export const listen = async (app, services) => {
-  const server = createServer(app);
+  // Node's default of five minutes would cut off a long video on a slow line.
+  const server = createServer({ requestTimeout: HOUR }, app);
   const closeSockets = acceptSockets(
     server,
     services,

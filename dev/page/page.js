@@ -36,7 +36,7 @@ byId('logins').append(...Object.keys(logins).map(role => linkAs(role, `As the ${
 
 byId('start-session').onclick = async () => {
   const { id } = await call('POST', 'session-now');
-  const roomAt = host => `http://${host}:${location.port}/app/sessions/${id}/room`;
+  const roomAt = host => `http://${host}:${location.port}/app/room/${id}`;
   byId('call').replaceChildren(
     linkAs('client', 'Join as the client', roomAt('localhost')),
     linkAs('psychologist', 'Join as the psychologist', roomAt('127.0.0.1')),

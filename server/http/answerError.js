@@ -20,5 +20,5 @@ export const answerError = log => (error, req, res, next) => {
   const { status, code, message, fields, retryAfter } =
     refusal ?? new Refusal(500, 'server_error', 'Something went wrong on our side. Try again.');
   if (retryAfter) res.set('Retry-After', String(retryAfter));
-  return res.status(status).json({ error: { code, message, fields } });
+  return res.status(status).type('json').json({ error: { code, message, fields } });
 };

@@ -1,3 +1,5 @@
+import ZoneOffer from '../components/accounts/ZoneOffer.jsx';
+import Recommended from '../components/content/Recommended.jsx';
 import HelpLink from '../components/crisis/HelpLink.jsx';
 import Concerns from '../components/home/Concerns.jsx';
 import SessionsAhead from '../components/home/SessionsAhead.jsx';
@@ -19,16 +21,18 @@ const Home = () => {
       actions={<InboxBell />}
       leading={<Avatar name={displayName} size={44} />}
     >
+      <ZoneOffer />
       <Columns
         first={<SessionsAhead />}
         second={
           <>
             <MoodPrompt />
+            <HelpLink />
             <Concerns />
           </>
         }
       />
-      <HelpLink />
+      <Recommended />
     </Screen>
   );
 };

@@ -1,7 +1,7 @@
 import ActionFailure from '../layout/ActionFailure.jsx';
 import { Button, Stack } from '../ui/index.js';
 
-const failureOf = ({ failure, errors, submitCount }) => {
+export const failureOf = ({ failure, errors, submitCount }) => {
   const fieldsAreWrong = submitCount > 0 && Object.keys(errors).length > 0;
   if (fieldsAreWrong) return { code: 'invalid_input' };
   return failure?.fields ? null : failure;

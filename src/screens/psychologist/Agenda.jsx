@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import ZoneOffer from '../../components/accounts/ZoneOffer.jsx';
 import ApplicationStatus from '../../components/applications/ApplicationStatus.jsx';
 import Loaded from '../../components/layout/Loaded.jsx';
 import Screen from '../../components/layout/Screen.jsx';
@@ -16,6 +17,7 @@ const Agenda = () => {
     <Screen width="wide" title={t('common.tabs.Agenda')} actions={<InboxBell />}>
       <ApplicationStatus />
       <HoursInvite />
+      <ZoneOffer />
       <SeriesList
         status="requested"
         title={t('practice.agenda.requests')}
