@@ -13,7 +13,7 @@ const Consent = ({ audience, givenAt }) => {
   const { t } = useTranslation();
   const date = useFormat().dayOf(givenAt, 'withYear');
   return (
-    <Card>
+    <Card compact>
       <Point
         icon="checkmark"
         tone="success"
@@ -33,7 +33,7 @@ const Privacy = ({ navigation }) => {
   const lockIsOn = useLock(lock => Boolean(lock.settings));
   const isStaff = role === 'reviewer';
   const linkTo = screen => ({
-    label: t(`privacy.links.${screen}`),
+    label: t(`accounts.rows.${screen}`),
     onPress: () => navigation.navigate(screen),
   });
   return (

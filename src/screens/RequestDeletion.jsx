@@ -59,7 +59,7 @@ const RequestDeletion = () => {
   );
 
   return (
-    <Screen title={t('privacy.links.RequestDeletion')} footer={footer}>
+    <Screen title={t('accounts.rows.RequestDeletion')} footer={footer}>
       {deletionRequestedAt && <PendingDeletion requestedAt={deletionRequestedAt} />}
       <DeletionTerms audience={role} />
       <ExportMenu title={t('privacy.deletion.copyFirst')} />

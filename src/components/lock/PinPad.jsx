@@ -66,7 +66,7 @@ const PinPad = ({ title, heading = 2, hint, problem, extraKey, onEntered }) => {
       >
         {problem ?? hint}
       </Text>
-      <Row wrap style={styles.keys}>
+      <Row wrap gap="none" style={styles.keys}>
         {UPPER_DIGITS.map(keyFor)}
         <View style={styles.extraKey}>{extraKey}</View>
         {keyFor('0')}

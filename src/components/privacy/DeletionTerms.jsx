@@ -6,7 +6,7 @@ import Point from './Point.jsx';
 const DeletionTerms = ({ audience }) => {
   const { t } = useTranslation();
   return (
-    <Card gap="lg">
+    <Card compact gap="lg">
       <Text variant="subheading" heading={2}>
         {t('privacy.deletion.whatHappens')}
       </Text>

@@ -27,7 +27,7 @@ const SUBJECTS = {
 const WhoSeesWhat = ({ audience }) => {
   const { t } = useTranslation();
   return (
-    <Card gap="lg">
+    <Card compact gap="lg">
       <Text variant="subheading" heading={2}>
         {t('privacy.whoSeesWhat')}
       </Text>
