@@ -3,8 +3,8 @@ import { requestDeletion } from '../../server/privacy/requestDeletion.js';
 import { addUser } from '../records.js';
 
 const LEAVERS = [
-  { displayName: 'Noor Haddad', email: 'noor@alento.test', daysAgo: 24 },
-  { displayName: 'Tomás Vieira', email: 'tomas@alento.test', daysAgo: 2 },
+  { displayName: 'Ingrid Solheim', email: 'ingrid@alento.test', daysAgo: 24 },
+  { displayName: 'Caio Valente', email: 'caio@alento.test', daysAgo: 2 },
 ];
 
 export const addDemoDeletionRequests = async services => {
