@@ -82,7 +82,7 @@ const HAIRSTYLES = {
 
 const TOPS = {
   knit: ({ cloth }) =>
-    `<rect x="164" y="322" width="72" height="52" rx="16" fill="${cloth}"/>` +
+    `<rect x="164" y="316" width="72" height="58" rx="16" fill="${cloth}"/>` +
     faint(0.18, stroke('M166 358Q200 378 234 358', INK, 4)),
   jacket: ({ skin }) =>
     shape('M166 346H234L226 500H174Z', '#FBF8F3') +

@@ -41,6 +41,8 @@ export const useApplicationForm = application => {
   const form = useForm({
     schema: application ? laterApplicationFormSchema : firstApplicationFormSchema,
     initialValues: valuesOf(application, i18n.language),
+    // The form may open on the device's older copy, which must not be saved over a newer one.
+    enableReinitialize: true,
     onSubmit: async values => {
       const { status, revision } = await submit(values);
       const awaitsReview = status === 'pending' || revision;

@@ -27,6 +27,10 @@ export const useFindFilters = () => {
     search,
     filters,
     change: changes => setFilters(current => ({ ...current, ...changes })),
+    swapSearchFor: specialty => {
+      setFilters(current => ({ ...current, specialty: [...current.specialty, specialty] }));
+      setText('');
+    },
     clear: () => {
       setFilters({ specialty: [] });
       setText('');

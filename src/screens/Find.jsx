@@ -4,6 +4,7 @@ import { usePsychologists } from '../api/services/psychologists.js';
 import ChosenFilters from '../components/find/ChosenFilters.jsx';
 import FilterBar from '../components/find/FilterBar.jsx';
 import PsychologistCard from '../components/find/PsychologistCard.jsx';
+import SpecialtySuggestion from '../components/find/SpecialtySuggestion.jsx';
 import List from '../components/layout/List.jsx';
 import Screen from '../components/layout/Screen.jsx';
 import { Button, Placeholder, SearchBox, Skeleton, Text } from '../components/ui/index.js';
@@ -14,7 +15,7 @@ import { useWideWindow } from '../hooks/useWideWindow.js';
 const Find = ({ navigation }) => {
   const { t } = useTranslation();
   const format = useFormat();
-  const { search, filters, change, clear } = useFindFilters();
+  const { search, filters, change, swapSearchFor, clear } = useFindFilters();
   const wanted = { ...filters, q: search.searched };
   const found = usePsychologists(wanted, { watched: useIsFocused() });
   const narrowed = Object.values(wanted)
@@ -27,6 +28,11 @@ const Find = ({ navigation }) => {
         label={t('psychologists.find.search')}
         value={search.text}
         onChange={search.setText}
+      />
+      <SpecialtySuggestion
+        searched={search.searched}
+        chosen={filters.specialty}
+        onAccept={swapSearchFor}
       />
       <FilterBar filters={filters} onChange={change} />
       <ChosenFilters filters={filters} onChange={change} onClear={clear} />

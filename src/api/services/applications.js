@@ -13,6 +13,9 @@ const underReview = id => ['applications', 'review', id];
 // Files take far longer than other calls on a weak connection.
 const FILE_TIMEOUT = 5 * MINUTE;
 
+// Once loaded it is never refetched in the background, and it is dropped with its screen.
+const oncePerVisit = { staleTime: ({ state }) => (state.data ? 'static' : 0), gcTime: 0 };
+
 /** Its data is null until the psychologist has applied. */
 export const useMyApplication = () =>
   useQuery({
@@ -36,8 +39,6 @@ export const useSubmitApplication = () => {
     onMutate: () => setProgress(0),
     mutationFn: application =>
       api.put('/me/application', asParts(application), {
-        // On a phone axios does not work this out from the body.
-        headers: { 'Content-Type': 'multipart/form-data' },
         timeout: FILE_TIMEOUT,
         onUploadProgress: upload => setProgress(upload.progress ?? 0),
         answer: applicationSchema,
@@ -53,14 +54,13 @@ export const useApplicationQueue = filters =>
     ...pagesOf('/review/applications', queuedApplicationSchema, filters),
   });
 
-/** Never refetched in the background: what a reviewer has read must not change under them. */
+/** What a reviewer has read must not change under them. */
 export const useApplicationUnderReview = id =>
   useQuery({
     queryKey: underReview(id),
     queryFn: () =>
       api.get(`/review/applications/${encodeURIComponent(id)}`, { answer: applicationSchema }),
-    staleTime: 'static',
-    gcTime: 0,
+    ...oncePerVisit,
   });
 
 /** `decision` is 'approve', 'reject', 'suspend' or 'reinstate'. */
@@ -72,12 +72,11 @@ export const useDecision = (id, decision) =>
     onSettled: () => void queryClient.invalidateQueries({ queryKey: QUEUES }),
   });
 
-/** The file's bytes. Each fetch goes on the staff record, and none outlives its screen. */
+/** The file's bytes. Each fetch goes on the staff record. */
 export const useCredential = url =>
   useQuery({
     queryKey: ['credentials', url],
     queryFn: ({ signal }) =>
       api.get(url, { responseType: 'arraybuffer', timeout: FILE_TIMEOUT, signal }),
-    staleTime: 'static',
-    gcTime: 0,
+    ...oncePerVisit,
   });

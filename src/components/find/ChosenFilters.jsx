@@ -4,7 +4,7 @@ import { useFormat } from '../../hooks/useFormat.js';
 import { toggled } from '../forms/ChipsField.jsx';
 import { Button, Chip, Row } from '../ui/index.js';
 
-/** Each choice in force, as a chip that removes it. */
+/** Each choice made in a sheet, as a chip that removes it. */
 const ChosenFilters = ({ filters, onChange, onClear }) => {
   const { t } = useTranslation();
   const format = useFormat();
@@ -18,7 +18,6 @@ const ChosenFilters = ({ filters, onChange, onClear }) => {
     language: id => t(`common.languages.${id}`),
     minPriceCents: cents => t('psychologists.filters.fromPrice', { price: price(cents) }),
     maxPriceCents: cents => t('psychologists.filters.upToPrice', { price: price(cents) }),
-    availableThisWeek: () => t('psychologists.filters.availableThisWeek'),
   };
   const chosen = Object.entries(labelsByFilter).flatMap(([name, labelOf]) =>
     [filters[name] ?? []].flat().map(value => ({ name, value, label: labelOf(value) })),

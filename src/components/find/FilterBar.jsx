@@ -1,8 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
-import { GUTTER, space } from '../../theme/index.js';
-import { Chip } from '../ui/index.js';
+import { Chip, Row } from '../ui/index.js';
 import ChoiceSheet from './ChoiceSheet.jsx';
 import PriceSheet from './PriceSheet.jsx';
 
@@ -26,13 +24,7 @@ const FilterBar = ({ filters, onChange }) => {
 
   return (
     <>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        style={styles.bar}
-        contentContainerStyle={styles.chips}
-      >
+      <Row gap="sm" wrap>
         {Object.entries(SHEETS).map(([name, { fields }]) => (
           <Chip
             key={name}
@@ -50,16 +42,10 @@ const FilterBar = ({ filters, onChange }) => {
             onChange({ availableThisWeek: filters.availableThisWeek ? undefined : true })
           }
         />
-      </ScrollView>
+      </Row>
       {OpenSheet && <OpenSheet name={open} filters={filters} onApply={apply} onClose={close} />}
     </>
   );
 };
-
-const styles = StyleSheet.create({
-  // Runs to the screen's edges, with room above and below for the keyboard's focus ring.
-  bar: { flexGrow: 0, marginHorizontal: -GUTTER, marginVertical: -space.xs },
-  chips: { gap: space.sm, paddingHorizontal: GUTTER, paddingVertical: space.xs },
-});
 
 export default FilterBar;

@@ -27,25 +27,23 @@ const PsychologistCard = ({ psychologist, sought, onPress }) => {
 
   return (
     <Card compact onPress={onPress} style={styles.card}>
-      <Row align="flex-start" style={styles.summary}>
-        <Avatar portrait size={80} name={displayName} photoUrl={photoUrl} />
-        <Stack gap="sm" grow>
-          <Stack gap="none">
-            <Text variant="subheading">{displayName}</Text>
-            <Text variant="small" color="secondary">
-              {t(`common.approaches.${approach}`)}
-            </Text>
-            <Text variant="small" color="secondary">
-              {languages.map(language => t(`common.languages.${language}`)).join(' · ')}
-            </Text>
-          </Stack>
-          <Row gap="xs" wrap>
-            {specialties.slice(0, SPECIALTIES_SHOWN).map(specialty => (
-              <Tag key={specialty} label={t(`common.specialties.${specialty}`)} />
-            ))}
-            {unshown > 0 && <Tag tone="neutral" label={`+${unshown}`} />}
-          </Row>
+      <Row gap="lg">
+        <Avatar portrait size={72} name={displayName} photoUrl={photoUrl} />
+        <Stack gap="xs" grow>
+          <Text variant="subheading">{displayName}</Text>
+          <Text variant="small" color="deep">
+            {t(`common.approaches.${approach}`)}
+          </Text>
+          <Text variant="small" color="secondary">
+            {languages.map(language => t(`common.languages.${language}`)).join(' · ')}
+          </Text>
         </Stack>
+      </Row>
+      <Row gap="xs" align="flex-start" wrap style={styles.specialties}>
+        {specialties.slice(0, SPECIALTIES_SHOWN).map(specialty => (
+          <Tag key={specialty} label={t(`common.specialties.${specialty}`)} />
+        ))}
+        {unshown > 0 && <Tag tone="neutral" label={`+${unshown}`} />}
       </Row>
       <Row gap="sm" justify="space-between" wrap style={styles.footer}>
         <NextFree psychologist={psychologist} />
@@ -60,7 +58,7 @@ const PsychologistCard = ({ psychologist, sought, onPress }) => {
 
 const useStyles = themedStyles(colors => ({
   card: { flexGrow: 1, borderTopWidth: 4, borderTopColor: colors.accent },
-  summary: { flexGrow: 1 },
+  specialties: { flexGrow: 1 },
   footer: { paddingTop: space.md, borderTopWidth: 1, borderTopColor: colors.hairline },
 }));
 
