@@ -1,6 +1,7 @@
 // All zone arithmetic and formatting. moment-timezone carries its own zone data, so phone, browser
 // and server agree. An "instant" is a Date, an ISO string or milliseconds; a "date" is YYYY-MM-DD.
-import moment from 'moment-timezone';
+// This build covers five years either side of its release, at a third of the full one's size.
+import moment from 'moment-timezone/builds/moment-timezone-with-data-10-year-range.js';
 import 'moment/locale/es.js';
 import 'moment/locale/pt-br.js';
 

@@ -20,6 +20,6 @@ body {
   outline-offset: 2px;
 }
 /* A heading takes focus only so that a screen reader starts there. */
-h1:focus-visible {
+:is(h1, h2):focus-visible {
   outline: none;
 }

@@ -45,7 +45,11 @@ export default defineConfig({
     emptyOutDir: true,
     assetsInlineLimit: 0,
     chunkSizeWarningLimit: 2000,
-    // react-native-progress ships JSX in .js files.
-    rolldownOptions: { moduleTypes: { '.js': 'jsx' } },
+    rolldownOptions: {
+      // react-native-progress ships JSX in .js files.
+      moduleTypes: { '.js': 'jsx' },
+      // What every start needs goes in one file, which compresses better than thirty.
+      output: { codeSplitting: { groups: [{ name: 'start', tags: ['$initial'] }] } },
+    },
   },
 });

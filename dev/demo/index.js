@@ -2,6 +2,7 @@ import { runDueWork } from '../dueWork.js';
 import { TEST_LOGINS, TEST_PASSWORD } from '../logins.js';
 import { addUser, findUserByEmail } from '../records.js';
 import { publishDemoContent } from './content.js';
+import { addDemoDeletionRequests } from './deletionRequests.js';
 import { addDemoPsychologists } from './psychologists.js';
 import { addDemoSessions } from './sessions.js';
 import { addWellbeingHistory } from './wellbeing.js';
@@ -23,5 +24,6 @@ export const loadDemoOnce = async services => {
   await addDemoSessions(services, client, psychologist);
   await addWellbeingHistory(services, client);
   await publishDemoContent(services);
+  await addDemoDeletionRequests(services);
   await runDueWork(services);
 };

@@ -1,4 +1,5 @@
 import { lazy } from 'react';
+import Home from '../../screens/Home.jsx';
 
 export default {
   screens: [
@@ -7,7 +8,7 @@ export default {
       path: 'home',
       audience: ['client'],
       tabIcon: 'home',
-      component: lazy(() => import('../../screens/Home.jsx')),
+      component: Home,
     },
     {
       name: 'Sessions',
