@@ -32,7 +32,6 @@ const ApplicationStatus = () => {
     <StandingNote application={application} standing={application.status}>
       <Button
         small
-        variant="outline"
         label={t(`psychologists.standing.${application.status}.action`)}
         onPress={open}
         style={styles.action}

@@ -7,8 +7,8 @@ import PriceSheet from './PriceSheet.jsx';
 const SHEETS = {
   specialty: { fields: ['specialty'], Sheet: ChoiceSheet },
   approach: { fields: ['approach'], Sheet: ChoiceSheet },
-  language: { fields: ['language'], Sheet: ChoiceSheet },
   price: { fields: ['minPriceCents', 'maxPriceCents'], Sheet: PriceSheet },
+  language: { fields: ['language'], Sheet: ChoiceSheet },
 };
 
 const FilterBar = ({ filters, onChange }) => {
