@@ -5,7 +5,7 @@ import { CODE_LENGTH, CODE_MINUTES } from '@alento/domain/schemas/credentials.js
 import { invalidInput, Refusal } from '../http/errors.js';
 import { digestOf } from '../infrastructure/digest.js';
 import { sendMail } from '../mail/sendMail.js';
-import { deleteCode, replaceCode, tryCode } from './codeQueries.js';
+import { deleteClaim, deleteCode, replaceCode, tryCode } from './codeQueries.js';
 import { CODES_PER_ADDRESS, CODES_PER_NETWORK, limitFailures, WRONG_CODES } from './limits.js';
 
 const LIFE = { tries: 5, minutes: CODE_MINUTES };

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 import { radius, themedStyles, useColors } from '../../theme/index.js';
 
@@ -10,14 +10,21 @@ const NEAR_HILLS = 'M0 282Q70 262 150 290T360 276V360H0Z';
 const GROUND = 'M0 340Q180 276 360 340V360H0Z';
 const SHOULDERS = 'M147 314q-1-40 17-40t16 40zM181 314q-2-36 15-36t17 36z';
 const BIRDS = 'M262 198q6-6 12 0q6-6 12 0M288 214q4-4 9 0q4-4 9 0M72 204q5-5 10 0q5-5 10 0';
-const SPRIG = 'M0 0q-9-24 0-44q9 20 0 44M0 0q-20-8-22-30q18 8 22 30M0 0q20-6 24-26q-20 4-24 26';
+const SPRIG =
+  'M-1 0v-36h2v36zM0-34q-8-10 0-20q8 10 0 20M0-22q12 0 16-14q-14 0-16 14M0-12q-13 0-17-15q15 0 17 15';
 
 /** Two people side by side, watching the sun come up. A low frame crops the sky. */
 const Daybreak = ({ style }) => {
   const { accent, brand, brandSun, deep, stageCard } = useColors();
   return (
     <View aria-hidden style={[useStyles().frame, style]}>
-      <Svg width="100%" height="100%" viewBox="0 0 360 350" preserveAspectRatio="xMidYMax slice">
+      <Svg
+        style={StyleSheet.absoluteFill}
+        width="100%"
+        height="100%"
+        viewBox="0 0 360 350"
+        preserveAspectRatio="xMidYMax slice"
+      >
         {HALOS.map(size => (
           <Circle key={size} {...SUN} r={size} fill={brandSun} opacity={20 / size} />
         ))}

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import SignOutSheet from '../../components/accounts/SignOutSheet.jsx';
+import ZoneOffer from '../../components/accounts/ZoneOffer.jsx';
 import Screen from '../../components/layout/Screen.jsx';
 import {
   Avatar,
@@ -23,6 +24,7 @@ const MENUS = {
     Application: 'ribbon-outline',
     StaffRecord: 'reader-outline',
     NotificationSettings: 'notifications-outline',
+    Library: 'library-outline',
     Saved: 'bookmark-outline',
     DeviceCheck: 'videocam-outline',
     Help: 'help-buoy-outline',
@@ -69,6 +71,7 @@ const Profile = ({ navigation }) => {
           onPress={() => navigation.navigate('EditProfile')}
         />
       </Card>
+      {user.role === 'reviewer' && <ZoneOffer />}
       {Object.entries(MENUS).map(([menu, icons]) => (
         <Menu key={menu} title={t(`accounts.menus.${menu}`)}>
           {Object.keys(icons)

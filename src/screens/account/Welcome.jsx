@@ -1,6 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import Daybreak from '../../components/accounts/Daybreak.jsx';
 import LanguageSwitch from '../../components/accounts/LanguageSwitch.jsx';
@@ -13,9 +13,13 @@ import { useWideWindow } from '../../hooks/useWideWindow.js';
 import { forgetAddress } from '../../store/typedAddress.js';
 import { space } from '../../theme/index.js';
 
+// Below this height the promises would push the buttons out of sight, so they come last.
+const SHORT_WINDOW = 720;
+
 const Welcome = ({ navigation }) => {
   const { t } = useTranslation();
   const wide = useWideWindow();
+  const short = useWindowDimensions().height < SHORT_WINDOW;
   const Halves = wide ? Row : Stack;
   // The next person at this screen may be someone else.
   useFocusEffect(forgetAddress);
@@ -32,12 +36,12 @@ const Welcome = ({ navigation }) => {
           <Daybreak style={wide ? styles.tallPicture : styles.lowPicture} />
           <Stack gap={wide ? 'xxl' : 'lg'} grow={wide}>
             <Stack gap="sm">
-              <Text variant="display" heading={1}>
+              <Text variant="display" heading={1} style={styles.title}>
                 {t('accounts.welcome.title')}
               </Text>
               <Text color="secondary">{t('accounts.welcome.message')}</Text>
             </Stack>
-            <Promises />
+            {!short && <Promises />}
             <Stack gap="sm">
               <Button
                 label={t('accounts.create.title')}
@@ -50,6 +54,7 @@ const Welcome = ({ navigation }) => {
               />
             </Stack>
             <HelpLink />
+            {short && <Promises />}
           </Stack>
         </Halves>
       </ScrollView>
@@ -61,7 +66,8 @@ const styles = StyleSheet.create({
   screen: { flex: 1 },
   content: { flexGrow: 1, gap: space.lg, paddingVertical: space.lg },
   halves: { flexGrow: 1 },
-  lowPicture: { aspectRatio: 2 },
+  lowPicture: { flexGrow: 1, minHeight: 150, maxHeight: 340 },
+  title: { maxWidth: 380 },
   tallPicture: { width: '52%', aspectRatio: 1 },
 });
 
