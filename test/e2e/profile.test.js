@@ -39,7 +39,7 @@ test('another device is signed out, then the password and the address are change
   const page = await openApp(t, { as: client, path: 'profile' });
   await tap(page, 'Signed-in devices');
   await tap(page, 'Sign out: Unknown device');
-  await stopsSeeing(page, 'Unknown device');
+  await stopsSeeing(page, 'Last used');
   await refused(client.get('/me'), 401, 'unauthorized');
   await page.goBack();
 

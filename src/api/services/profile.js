@@ -14,7 +14,7 @@ const syncUser = async ({ signal } = {}) => {
 
 /** Brings changes made on other devices into the stored user. */
 export const useFreshUser = () =>
-  useQuery({ queryKey: ['me'], queryFn: syncUser, enabled: Boolean(useUser()) });
+  useQuery({ queryKey: ['me'], queryFn: syncUser, gcTime: 0, enabled: Boolean(useUser()) });
 
 export const useCreateProfile = () =>
   useMutation({

@@ -33,4 +33,4 @@ const tellSignOuts = async () => {
 
 /** A query, so that it runs again on reconnection and on return to the app. */
 export const useTellSignOuts = () =>
-  useQuery({ queryKey: ['signOuts'], queryFn: tellSignOuts, staleTime: 0 });
+  useQuery({ queryKey: ['signOuts'], queryFn: tellSignOuts, staleTime: 0, gcTime: 0 });
