@@ -3,7 +3,7 @@ import { requestDeletion } from '../../server/privacy/requestDeletion.js';
 import { addUser } from '../records.js';
 
 const LEAVERS = [
-  { displayName: 'Ingrid Solheim', email: 'ingrid@alento.test', daysAgo: 24 },
+  { displayName: 'Freya Solheim', email: 'freya@alento.test', daysAgo: 24 },
   { displayName: 'Caio Valente', email: 'caio@alento.test', daysAgo: 2 },
 ];
 
