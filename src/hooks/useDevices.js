@@ -22,12 +22,13 @@ export const useDevices = ({ wanted, switches }) => {
 const QUIETEST_DECIBELS = -50;
 const loudness = level => Math.max(0, 1 - (20 * Math.log10(level)) / QUIETEST_DECIBELS);
 
-/** How loud the microphone is, as a whole number up to `steps`. */
+/** How loud the microphone is, as a whole number up to `steps`. It falls a step at a time. */
 export const useSoundLevel = (capture, steps) => {
   const [level, setLevel] = useState(0);
-  useEffect(
-    () => ports.media.watchLevel(capture, heard => setLevel(Math.round(loudness(heard) * steps))),
-    [capture, steps],
-  );
+  useEffect(() => {
+    const follow = heard =>
+      setLevel(before => Math.max(before - 1, Math.round(loudness(heard) * steps)));
+    return ports.media.watchLevel(capture, follow);
+  }, [capture, steps]);
   return level;
 };

@@ -92,8 +92,9 @@ const useStyles = themedStyles(colors => ({
     borderRadius: radius.md,
     borderWidth: 1.5,
     borderColor: colors.stageControl,
+    backgroundColor: colors.stage,
   },
-  ownNarrow: { width: 84, height: 112 },
+  ownNarrow: { width: '23%', maxWidth: 120, aspectRatio: 3 / 4 },
   ownWide: { width: 208, height: 130 },
 }));
 
