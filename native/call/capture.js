@@ -1,5 +1,5 @@
 import { Platform } from 'react-native';
-import { PERMISSIONS, requestMultiple, RESULTS } from 'react-native-permissions';
+import { checkMultiple, PERMISSIONS, requestMultiple, RESULTS } from 'react-native-permissions';
 import { mediaDevices } from 'react-native-webrtc';
 
 const { ANDROID, IOS } = PERMISSIONS;
@@ -14,6 +14,17 @@ const FRONT = 'user';
 const SOURCES = { audio: [], video: [{ id: FRONT }, { id: 'environment' }] };
 
 export const listSources = async kind => SOURCES[kind];
+
+// Asked once only: on Android even a request that shows nothing sends the app to the background,
+// and coming back opens the devices again.
+const asked = new Set();
+
+const permissionFor = async kind => {
+  const permissions = PERMISSIONS_FOR[kind];
+  const ask = asked.has(kind) ? checkMultiple : requestMultiple;
+  asked.add(kind);
+  return (await ask(permissions))[permissions[0]];
+};
 
 const captureOf = (stream, sourceId) => {
   const [track] = stream.getTracks();
@@ -31,14 +42,14 @@ const captureOf = (stream, sourceId) => {
 };
 
 export const open = async (kind, facingMode = FRONT) => {
-  const permissions = PERMISSIONS_FOR[kind];
   const wish = kind === 'video' ? { facingMode, width: 960, height: 540, frameRate: 24 } : true;
   try {
-    const { [permissions[0]]: answer } = await requestMultiple(permissions);
+    const answer = await permissionFor(kind);
     if (answer !== RESULTS.GRANTED)
       return { problem: answer === RESULTS.UNAVAILABLE ? 'missing' : 'denied' };
     return { capture: captureOf(await mediaDevices.getUserMedia({ [kind]: wish }), facingMode) };
-  } catch {
+  } catch (error) {
+    console.warn('A device did not open.', error);
     return { problem: 'busy' };
   }
 };

@@ -4,6 +4,7 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useStore } from 'zustand';
+import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { radius, space, themedStyles } from '../../theme/index.js';
 import TextField from '../forms/TextField.jsx';
 import { IconButton, Row, Stack, Text } from '../ui/index.js';
@@ -71,6 +72,8 @@ const Conversation = ({ call, peer, draft, onDraft, onClose, style }) => {
   const styles = useStyles();
   const list = useRef(null);
   const messages = useStore(call.store, state => state.messages);
+  const newest = messages.at(-1);
+  useAnnouncement(newest && !newest.mine && newest.text);
   const authorOf = ({ mine }) => (mine ? t('call.chat.you') : peer.displayName);
   return (
     <Stack gap="sm" style={[styles.panel, style]}>
@@ -89,7 +92,6 @@ const Conversation = ({ call, peer, draft, onDraft, onClose, style }) => {
         ref={list}
         role="log"
         aria-label={t('call.chat.title')}
-        aria-live="polite"
         tabIndex={0}
         contentContainerStyle={styles.messages}
         onContentSizeChange={() => list.current?.scrollToEnd({ animated: false })}
