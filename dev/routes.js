@@ -20,7 +20,7 @@ export const devRoutes = (services, inbox) => {
   router.post('/sign-in', body(z.object({ email })), async (req, res) => {
     res.json(
       await db.transaction(async tx =>
-        signInDevice(services, tx, await ensureAccount(tx, req.valid.email)),
+        signInDevice(services, tx, await ensureAccount(tx, req.valid.email), req.get('User-Agent')),
       ),
     );
   });

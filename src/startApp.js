@@ -34,6 +34,7 @@ export const startApp = ports => {
   );
   const stops = [
     unloadSignIn,
+    forgetPreviousUser,
     () => foreground.remove(),
     onUserSwitch(forgetPreviousUser),
     onReconnect(() => queryClient.invalidateQueries()),

@@ -1,3 +1,13 @@
+import * as z from 'zod';
+
+export const errorSchema = z.object({
+  error: z.object({
+    code: z.string(),
+    message: z.string(),
+    fields: z.record(z.string(), z.string()).optional(),
+  }),
+});
+
 /** A refusal that the caller is meant to see. Any other error is logged and answers 500. */
 export class Refusal extends Error {
   constructor(status, code, message, { fields, retryAfter } = {}) {

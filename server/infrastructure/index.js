@@ -1,7 +1,8 @@
 import sql from 'sql-template-tag';
 import * as z from 'zod';
 import { anyone } from '../http/access.js';
-import { answers } from '../http/contract.js';
+import { answers, listRoutes } from '../http/contract.js';
+import { describeApi } from '../http/openApi.js';
 
 const routes = (router, { db, settings }) => {
   router.get(
@@ -29,6 +30,17 @@ const routes = (router, { db, settings }) => {
     answers(200, 'What this installation has chosen', z.object({ currency: z.string() })),
     (req, res) => {
       res.json({ currency: settings.currency });
+    },
+  );
+
+  let document;
+  router.get(
+    '/openapi.json',
+    anyone,
+    answers(200, 'This document', z.looseObject({})),
+    (req, res) => {
+      document ??= describeApi(listRoutes(router));
+      res.json(document);
     },
   );
 };

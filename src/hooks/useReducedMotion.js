@@ -1,13 +1,9 @@
-import { useEffect, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
+import { create } from 'zustand';
 
 /** Starts as true, so nothing moves before the system has answered. */
-export const useReducedMotion = () => {
-  const [reduced, setReduced] = useState(true);
-  useEffect(() => {
-    AccessibilityInfo.isReduceMotionEnabled().then(setReduced);
-    const subscription = AccessibilityInfo.addEventListener('reduceMotionChanged', setReduced);
-    return () => subscription.remove();
-  }, []);
-  return reduced;
-};
+export const useReducedMotion = create(set => {
+  AccessibilityInfo.isReduceMotionEnabled().then(set);
+  AccessibilityInfo.addEventListener('reduceMotionChanged', set);
+  return true;
+});

@@ -57,7 +57,7 @@ const setHours = async page => {
 
 const findAndBook = async page => {
   await tap(page, 'Find a psychologist');
-  await type(page, 'Search by name or topic', 'jose');
+  await type(page, 'Name or keyword', 'jose');
   await tap(page, /José Amaral/);
   await sees(page, '$120.50');
   // 09:00 in São Paulo.

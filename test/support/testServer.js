@@ -50,7 +50,7 @@ export const startTestServer = async ({
   });
   services.clock.set(now);
 
-  const holdToContract = contractOf(services);
+  const holdToContract = contractOf(await ok(httpClient(url).get('/openapi.json')));
   const withToken = accessToken => httpClient(url, accessToken, holdToContract);
   const visitor = withToken(null);
 

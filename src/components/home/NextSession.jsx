@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import JoinButton from '../call/JoinButton.jsx';
 import DetailsLink from '../sessions/DetailsLink.jsx';
+import JoinWhenOpen from '../sessions/JoinWhenOpen.jsx';
 import SessionHeading from '../sessions/SessionHeading.jsx';
 import { Card, Section } from '../ui/index.js';
 import Countdown from './Countdown.jsx';
@@ -17,7 +17,7 @@ const NextSession = ({ session }) => {
         <SessionHeading session={session} />
       </Section>
       <Countdown to={session.startsAt} />
-      <JoinButton session={session} />
+      <JoinWhenOpen session={session} />
     </Card>
   );
 };

@@ -4,20 +4,23 @@ import { capitalize, useFormat, useToday } from '../../hooks/useFormat.js';
 import { useWideWindow } from '../../hooks/useWideWindow.js';
 import { Grid, Placeholder, Section, Tag } from '../ui/index.js';
 import AgendaEntry from './AgendaEntry.jsx';
+import WeekBoard from './WeekBoard.jsx';
 
 /** The sessions of each date that has any. A moved session shows only at its new time. */
 const AgendaDays = ({ dates, sessions }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
-  const columns = useWideWindow() ? 2 : 1;
-  const sessionsOn = date =>
-    sessions.filter(
+  const wide = useWideWindow();
+  const days = dates.map(date => ({
+    date,
+    sessions: sessions.filter(
       session => !session.rescheduledToId && localDate(session.startsAt, format.timeZone) === date,
-    );
-  const busyDates = dates.filter(date => sessionsOn(date).length > 0);
+    ),
+  }));
+  const busyDays = days.filter(day => day.sessions.length > 0);
 
-  if (busyDates.length === 0) {
+  if (busyDays.length === 0) {
     return (
       <Placeholder
         icon="cafe-outline"
@@ -26,19 +29,24 @@ const AgendaDays = ({ dates, sessions }) => {
       />
     );
   }
-  return busyDates.map(date => (
-    <Section
-      key={date}
-      title={capitalize(format.date(date))}
-      action={date === today && <Tag tone="info" label={t('practice.agenda.today')} />}
-    >
-      <Grid columns={columns} gap="md">
-        {sessionsOn(date).map(session => (
-          <AgendaEntry key={session.id} session={session} />
-        ))}
-      </Grid>
-    </Section>
-  ));
+  return (
+    <>
+      {wide && days.length > 1 && <WeekBoard days={days} />}
+      {busyDays.map(day => (
+        <Section
+          key={day.date}
+          title={capitalize(format.date(day.date))}
+          action={day.date === today && <Tag tone="info" label={t('practice.agenda.today')} />}
+        >
+          <Grid columns={wide ? 2 : 1} gap="md">
+            {day.sessions.map(session => (
+              <AgendaEntry key={session.id} session={session} />
+            ))}
+          </Grid>
+        </Section>
+      ))}
+    </>
+  );
 };
 
 export default AgendaDays;

@@ -11,12 +11,12 @@ const ZoneChangeWarning = ({ timeZone }) => {
   const { t } = useTranslation();
   const { data: hours } = useAvailability();
   const { data: open = [] } = useOpenSeries();
-  if (timeZone === useUser().timeZone || !hours) return null;
+  if (timeZone === useUser().timeZone) return null;
   return (
     <>
       <Callout message={t('practice.zoneChange')} />
       <SeriesAtRisk
-        series={open.filter(series => !fitsHours(inNewZone(series, timeZone), hours))}
+        series={open.filter(series => hours && !fitsHours(inNewZone(series, timeZone), hours))}
       />
     </>
   );

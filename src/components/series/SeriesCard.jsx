@@ -24,7 +24,7 @@ const SeriesCard = ({ series }) => {
   });
 
   return (
-    <Card compact gap="sm">
+    <Card compact>
       <Row>
         <IconDisc icon="repeat" tone="lavender" />
         <Stack gap="none" grow>

@@ -3,9 +3,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useByClock } from '../../hooks/useNow.js';
 import { useUser } from '../../store/account.js';
-import JoinButton from '../call/JoinButton.jsx';
 import { Button, Row, Stack } from '../ui/index.js';
 import CancelButton from './CancelButton.jsx';
+import JoinWhenOpen from './JoinWhenOpen.jsx';
 
 /** What can be done with an upcoming session. What cannot be done now is disabled, not hidden. */
 const SessionActions = ({ session }) => {
@@ -14,8 +14,8 @@ const SessionActions = ({ session }) => {
   const isClient = useUser().role === 'client';
   const locked = useByClock(now => isClient && !clientMayChange(session, now));
   return (
-    <Stack gap="sm">
-      <JoinButton session={session} />
+    <Stack>
+      <JoinWhenOpen session={session} />
       <Row gap="sm" wrap>
         {isClient && (
           <Button

@@ -9,16 +9,19 @@ import AgendaDays from '../../components/practice/AgendaDays.jsx';
 import HoursInvite from '../../components/practice/HoursInvite.jsx';
 import SeriesList from '../../components/series/SeriesList.jsx';
 import { useAgendaPeriod } from '../../hooks/useAgendaPeriod.js';
+import { useWideWindow } from '../../hooks/useWideWindow.js';
 
 const Agenda = () => {
   const { t } = useTranslation();
   const period = useAgendaPeriod();
+  const columns = useWideWindow() ? 2 : 1;
   return (
     <Screen width="wide" title={t('common.tabs.Agenda')} actions={<InboxBell />}>
       <ApplicationStatus />
       <HoursInvite />
       <ZoneOffer />
       <SeriesList
+        columns={columns}
         status="requested"
         title={t('practice.agenda.requests')}
         hint={t('practice.agenda.requestsHint')}
@@ -27,7 +30,7 @@ const Agenda = () => {
       <Loaded query={period.week}>
         {({ sessions }) => <AgendaDays dates={period.dates} sessions={sessions} />}
       </Loaded>
-      <SeriesList status="accepted" title={t('booking.series.title')} />
+      <SeriesList columns={columns} status="accepted" title={t('booking.series.title')} />
     </Screen>
   );
 };

@@ -1,5 +1,5 @@
 import { userSchema } from '@alento/domain/schemas/users.js';
-import { configure, fireEvent, render, screen } from '@testing-library/react-native';
+import { configure, fireEventAsync, render, screen } from '@testing-library/react-native';
 import App from '../../../src/App.jsx';
 import { installPorts } from '../../../src/ports/index.js';
 import { beginSignIn, restoreSignIn, unloadSignIn } from '../../../src/store/account.js';
@@ -24,7 +24,7 @@ export const openApp = async (device, { as: person } = {}) => {
 };
 
 export const tap = async (name, role = 'button') =>
-  fireEvent.press(await screen.findByRole(role, { name }));
+  fireEventAsync.press(await screen.findByRole(role, { name }));
 export const type = async (label, text) =>
-  fireEvent.changeText(await screen.findByLabelText(label), text);
+  fireEventAsync.changeText(await screen.findByLabelText(label), text);
 export const sees = text => screen.findAllByText(text);
