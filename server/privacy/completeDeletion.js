@@ -1,4 +1,5 @@
 import { cancelFutureSessions } from '../appointments/cancelFutureSessions.js';
+import { discardCode } from '../auth/mailedCodes.js';
 import { findUser } from '../auth/queries.js';
 import { signOutDevices } from '../auth/signOutDevices.js';
 import { notFound } from '../http/errors.js';
@@ -19,6 +20,7 @@ import { recordStaffAction } from './recordStaffAction.js';
 const dropLooseTraces = async (services, tx, { id, email }) => {
   const digests = [id, email].map(who => digestOf(services.settings, who).toString('base64url'));
   await deleteRateLimits(tx, digests);
+  await discardCode(services, tx, { email });
   await dropQueuedJobs(tx, id);
 };
 
