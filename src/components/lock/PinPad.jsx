@@ -3,7 +3,7 @@ import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement.js';
-import { radius, space, themedStyles, typography } from '../../theme/index.js';
+import { radius, space, themedStyles } from '../../theme/index.js';
 import { Row, Stack, Text } from '../ui/index.js';
 import PinKey, { KEY_SIZE } from './PinKey.jsx';
 
@@ -90,7 +90,7 @@ const useStyles = themedStyles(colors => ({
   },
   filled: { backgroundColor: colors.primary },
   // Room for a problem, so that the keys do not move under the thumb.
-  message: { minHeight: 2 * typography.small.lineHeight },
+  message: { minHeight: space.huge },
   keys: { width: 3 * KEY_SIZE + 2 * space.xxl, columnGap: space.xxl, rowGap: space.md },
   extraKey: { width: KEY_SIZE },
 }));
