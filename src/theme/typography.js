@@ -9,7 +9,14 @@ export const fonts = {
   bold: family('Inter-Bold'),
 };
 
-const type = (fontFamily, fontSize, lineHeight) => ({ fontFamily, fontSize, lineHeight });
+// A phone scales text by itself; a browser follows the reader's chosen size only for rem.
+const scalable = size => Platform.select({ web: `${size / 16}rem`, default: size });
+
+const type = (fontFamily, fontSize, lineHeight) => ({
+  fontFamily,
+  fontSize: scalable(fontSize),
+  lineHeight: scalable(lineHeight),
+});
 
 export const typography = {
   display: { ...type(fonts.bold, 28, 34), letterSpacing: -0.5 },
@@ -17,10 +24,12 @@ export const typography = {
   heading: type(fonts.bold, 20, 26),
   subheading: type(fonts.semibold, 18, 24),
   body: type(fonts.regular, 16, 24),
+  prose: type(fonts.regular, 17, 27),
   strong: type(fonts.semibold, 16, 22),
   small: type(fonts.regular, 14, 20),
   smallStrong: type(fonts.semibold, 14, 20),
   label: type(fonts.semibold, 13, 18),
   caption: type(fonts.regular, 12, 16),
-  tab: type(fonts.semibold, 11, 14),
+  // Five labels share one bar, which has no room to grow.
+  tab: { fontFamily: fonts.semibold, fontSize: 11, lineHeight: 14 },
 };

@@ -1,5 +1,4 @@
 CREATE EXTENSION IF NOT EXISTS btree_gist;
-CREATE EXTENSION IF NOT EXISTS pg_trgm;
 
 -- The columns are the ones rate-limiter-flexible expects.
 CREATE TABLE rate_limits (

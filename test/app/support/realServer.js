@@ -10,6 +10,7 @@ const METHODS = [
   'signIn',
   'moveClock',
   'mailTo',
+  'prepareTour',
 ];
 
 /** The test server of support/testServer.js, in a process of its own, for one test file. */

@@ -1,7 +1,9 @@
 // Jest's React Native environment cannot host the server, so it runs here and takes orders.
+import { prepareTour } from '../../../dev/tour.js';
 import { startTestServer } from '../../support/testServer.js';
 
 const server = await startTestServer();
+server.prepareTour = () => prepareTour(server.services);
 
 process.on('message', async ({ id, method, args }) => {
   try {
