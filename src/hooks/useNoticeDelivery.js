@@ -50,7 +50,7 @@ export const useLiveNotices = () => {
     } else {
       // A stray tap must not lead out of a call.
       const onPress = useCurtain.getState().inCall ? undefined : () => open(targetOf(notice));
-      showToast(`${words.title}. ${words.body}`, { tone: 'info', onPress });
+      showToast(`${words.title}\n${words.body}`, { tone: 'info', onPress });
     }
   };
 
