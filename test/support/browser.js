@@ -18,7 +18,10 @@ export const startBrowserTest = async serverOptions => {
    * Opens the app on a new device, signed in `as` a person or signed out. Other options are
    * Playwright's for a context. An uncaught error in the page fails the test `t`.
    */
-  const openApp = async (t, { as: person, path = '', ...options } = {}) => {
+  const openApp = async (
+    t,
+    { as: person, path = '', url = server.url, initScript, ...options } = {},
+  ) => {
     const context = await browser.newContext({
       viewport: PHONE,
       locale: 'en-GB',
@@ -33,8 +36,9 @@ export const startBrowserTest = async serverOptions => {
       await context.close();
       assert.deepEqual(uncaught, []);
     });
+    if (initScript) await context.addInitScript(initScript);
     const page = await context.newPage();
-    const address = new URL(`/app/${path}`, server.url);
+    const address = new URL(`/app/${path}`, url);
     if (person) address.searchParams.set('as', person.email);
     await page.goto(address.href);
     return page;

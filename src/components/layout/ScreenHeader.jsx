@@ -1,23 +1,13 @@
-import { useIsFocused, useNavigationState, useRoute } from '@react-navigation/native';
-import { useEffect, useRef } from 'react';
+import { useNavigationState, useRoute } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Platform, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useGoBack } from '../../hooks/useRoutes.js';
+import { useTitleFocus } from '../../hooks/useTitleFocus.js';
 import { space, themedStyles } from '../../theme/index.js';
 import { IconButton, Row, Stack, Text } from '../ui/index.js';
 import { columnStyle } from './column.js';
 import OfflineStrip from './OfflineStrip.jsx';
-
-/** A browser does not know that the page changed, so its focus is moved to the new title. */
-const useTitleFocus = () => {
-  const title = useRef(null);
-  const shown = useIsFocused();
-  useEffect(() => {
-    if (shown && Platform.OS === 'web') title.current.focus();
-  }, [shown]);
-  return title;
-};
 
 /** `overline` is a small line above the title; `leading` and `actions` stand beside it. */
 const ScreenHeader = ({ title, overline, leading, actions, onBack, width }) => {
