@@ -20,8 +20,11 @@ CREATE TABLE content_items (
   published_at timestamptz(3),
   updated_at timestamptz(3) NOT NULL
 );
+-- A page of the library, in the reader's language or in the others, of one type or of both.
 CREATE INDEX ON content_items (language, published_at, id) WHERE published_at IS NOT NULL;
 CREATE INDEX ON content_items (published_at, id) WHERE published_at IS NOT NULL;
+CREATE INDEX ON content_items (type, language, published_at, id) WHERE published_at IS NOT NULL;
+CREATE INDEX ON content_items (type, published_at, id) WHERE published_at IS NOT NULL;
 CREATE INDEX ON content_items (updated_at, id);
 -- Writes are rare, and every search would have to read the list of pending ones.
 CREATE INDEX ON content_items USING gin (search_words) WITH (fastupdate = off);

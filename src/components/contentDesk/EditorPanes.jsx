@@ -1,6 +1,7 @@
 import { readingMinutes } from '@alento/domain/content.js';
 import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useWideWindow } from '../../hooks/useWideWindow.js';
 import ItemPage from '../content/ItemPage.jsx';
 import { Card, Row, Segments, Stack } from '../ui/index.js';
@@ -26,6 +27,7 @@ const EditorPanes = ({ editor }) => {
   const { t } = useTranslation();
   const wide = useWideWindow();
   const [previewing, setPreviewing] = useState(false);
+  const preview = <Preview values={editor.form.values} />;
   const panes = [
     { value: false, label: t('content.editor.write') },
     { value: true, label: t('content.editor.preview') },
@@ -40,15 +42,13 @@ const EditorPanes = ({ editor }) => {
           onChange={setPreviewing}
         />
       )}
-      <Row align="flex-start" gap="xl">
-        {(wide || !previewing) && (
+      <Row align="stretch" gap="xl">
+        <Stack grow>{previewing && !wide ? preview : <EditorFields editor={editor} />}</Stack>
+        {wide && (
           <Stack grow>
-            <EditorFields editor={editor} />
-          </Stack>
-        )}
-        {(wide || previewing) && (
-          <Stack grow>
-            <Preview values={editor.form.values} />
+            <ScrollView tabIndex={0} nestedScrollEnabled style={StyleSheet.absoluteFill}>
+              {preview}
+            </ScrollView>
           </Stack>
         )}
       </Row>
