@@ -1,11 +1,20 @@
-import { screen } from '@testing-library/react-native';
-import { addArticle } from '../support/content.js';
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import { screen, waitFor } from '@testing-library/react-native';
+import { addArticle, unpublish } from '../support/content.js';
 import { ok } from '../support/httpClient.js';
 import { createDevice } from './support/device.js';
 import { openApp, sees, tap, type } from './support/openApp.jsx';
 import { withRealServer } from './support/realServer.js';
 
 const server = withRealServer();
+
+const deadEnd = createServer(request => request.destroy());
+beforeAll(() => once(deadEnd.listen(0, '127.0.0.1'), 'listening'));
+afterAll(() => once(deadEnd.close(), 'close'));
+
+const copiesOn = device =>
+  [...device.storage.entries.keys()].filter(key => key.includes('contentCopies'));
 
 test('a client opens a recommended article, saves it and finds it under Saved', async () => {
   const article = await addArticle(await server.addReviewer());
@@ -20,6 +29,31 @@ test('a client opens a recommended article, saves it and finds it under Saved', 
   await tap('Saved');
   await sees(/can be read offline/);
   expect(screen.getByText(article.title)).toBeVisible();
+});
+
+test('an article saved elsewhere is readable after an offline start, until it is unpublished', async () => {
+  const [reviewer, client] = [await server.addReviewer(), await server.addClient()];
+  const article = await addArticle(reviewer, {
+    title: 'On the train',
+    body: 'Look out of the window.',
+  });
+  await ok(client.post('/saved', { contentId: article.id }));
+  const device = createDevice(server.url);
+  await openApp(device, { as: client });
+  await waitFor(() => expect(copiesOn(device)).toHaveLength(1));
+  screen.unmount();
+
+  await openApp({ ...device, serverUrl: `http://127.0.0.1:${deadEnd.address().port}` });
+  await tap('Profile', 'tab');
+  await tap('Saved');
+  await tap(/On the train/);
+  await sees(article.body);
+  await sees("You're offline");
+  screen.unmount();
+
+  await unpublish(reviewer, article);
+  await openApp(device);
+  await waitFor(() => expect(copiesOn(device)).toHaveLength(0));
 });
 
 test('a video over the limit is refused before anything is sent', async () => {
