@@ -40,8 +40,6 @@ export const useUploadVideo = () =>
     form.append('video', video.part);
     return api.put(`${pathOf(id)}/video`, form, {
       params: { durationSec: video.durationSec },
-      // On a phone, axios would otherwise label the form as URL-encoded.
-      headers: { 'Content-Type': 'multipart/form-data' },
       timeout: 0,
       answer,
       ...options,

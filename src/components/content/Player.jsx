@@ -47,6 +47,8 @@ const Player = ({ uri, ...video }) => {
         controls
         resizeMode="contain"
         ignoreSilentSwitch="ignore"
+        // On iOS a player left under a call would keep taking the microphone away.
+        disableAudioSessionManagement={!inSight}
         onError={() => setFailed(true)}
         style={StyleSheet.absoluteFill}
         {...video}

@@ -29,7 +29,8 @@ const Spans = ({ nodes }) => {
 
 const useStyles = themedStyles(colors => ({
   strong: { fontFamily: fonts.semibold },
-  em: { fontStyle: 'italic' },
+  // iOS does not slant a font that has no italic file.
+  em: { fontStyle: 'italic', ...Platform.select({ ios: { fontFamily: 'System' } }) },
   s: { textDecorationLine: 'line-through' },
   link: { color: colors.link, textDecorationLine: 'underline' },
 }));
