@@ -58,11 +58,16 @@ test('Home recommends by mood without telling the server, and leads to the libra
   await sees(page, 'Rest that really restores you');
 });
 
-test('the breathing video plays and seeks, above its transcript', async t => {
+test('the breathing video recovers from a failed start, plays and seeks', async t => {
   const page = await openApp(t, { as: await server.addClient(), path: 'library' });
   await tap(page, /One minute of slower breathing/);
   await sees(page, 'This video has no sound and no words.');
+  await page.route('**/videos/*', route => route.abort());
   await tap(page, 'Play the video');
+  await sees(page, "This video didn't play.");
+  await page.unroute('**/videos/*');
+  await tap(page, 'Try again');
+
   const playsPast = seconds =>
     page.waitForFunction(time => document.querySelector('video')?.currentTime > time, seconds);
   await playsPast(0);

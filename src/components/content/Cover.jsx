@@ -42,7 +42,8 @@ const Cover = ({ item, height, style, children }) => {
 };
 
 const styles = StyleSheet.create({
-  cover: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+  // Without the zIndex, contrast checkers take the clipped shapes for the background of nearby text.
+  cover: { zIndex: 1, alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
   layer: { position: 'absolute' },
 });
 

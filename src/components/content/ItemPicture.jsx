@@ -13,7 +13,7 @@ const ItemPicture = ({ item }) => {
   const styles = useStyles();
   const [started, setStarted] = useState(false);
   if (!item.videoUrl) return <Cover item={item} height={168} style={styles.cover} />;
-  if (started) return <Player uri={serverAddress(item.videoUrl)} />;
+  if (started) return <Player uri={serverAddress(item.videoUrl)} autoPlay />;
   return (
     <Tappable
       aria-label={t('content.video.play')}

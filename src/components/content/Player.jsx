@@ -8,13 +8,13 @@ import { useCurtain } from '../../store/curtain.js';
 import { radius, themedStyles } from '../../theme/index.js';
 import { Button, Callout } from '../ui/index.js';
 
-/** A video with the platform's own controls. Other props are react-native-video's. */
-const Player = ({ uri, ...video }) => {
+/** A video with the platform's own controls. `onLoad` is told its `duration`. */
+const Player = ({ uri, autoPlay, onLoad }) => {
   const { t } = useTranslation();
   const styles = useStyles();
   const offline = useOffline();
   const player = useRef(null);
-  const [failed, setFailed] = useState(false);
+  const [status, setStatus] = useState('loading');
   const source = useMemo(() => ({ uri }), [uri]);
 
   const locked = useCurtain(curtain => curtain.drawn);
@@ -23,17 +23,23 @@ const Player = ({ uri, ...video }) => {
     if (!inSight) player.current?.pause();
   }, [inSight]);
 
-  if (failed) {
+  const onReady = details => {
+    setStatus('ready');
+    onLoad?.(details);
+  };
+
+  if (status === 'failed') {
     return (
       <Callout
-        tone="warning"
+        tone="neutral"
+        icon="videocam-off-outline"
         message={t(offline ? 'content.video.offline' : 'content.video.failed')}
       >
         <Button
           small
-          variant="plain"
+          variant="outline"
           label={t('common.retry')}
-          onPress={() => setFailed(false)}
+          onPress={() => setStatus('loading')}
           style={styles.retry}
         />
       </Callout>
@@ -45,13 +51,14 @@ const Player = ({ uri, ...video }) => {
         ref={player}
         source={source}
         controls
+        paused={!autoPlay || status !== 'ready'}
         resizeMode="contain"
         ignoreSilentSwitch="ignore"
         // On iOS a player left under a call would keep taking the microphone away.
         disableAudioSessionManagement={!inSight}
-        onError={() => setFailed(true)}
+        onLoad={onReady}
+        onError={() => setStatus('failed')}
         style={StyleSheet.absoluteFill}
-        {...video}
       />
     </View>
   );

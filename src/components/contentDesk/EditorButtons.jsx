@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useWideWindow } from '../../hooks/useWideWindow.js';
 import SendingBar from '../applications/SendingBar.jsx';
+import { failureOf } from '../forms/SubmitButton.jsx';
 import ActionFailure from '../layout/ActionFailure.jsx';
 import { Button, Row, Stack } from '../ui/index.js';
 
@@ -20,19 +21,16 @@ const UploadProgress = ({ upload }) => (
 
 const EditorButtons = ({ editor: { form, item, upload, save, publish } }) => {
   const { t } = useTranslation();
-  const grow = !useWideWindow();
+  const size = useWideWindow() ? {} : { small: true, grow: true };
   if (upload.progress !== null) return <UploadProgress upload={upload} />;
 
-  const fieldsAreWrong = form.submitCount > 0 && !form.isValid;
   return (
     <>
-      <ActionFailure
-        error={fieldsAreWrong ? { code: 'invalid_input' } : !form.failure?.fields && form.failure}
-      />
+      <ActionFailure error={failureOf(form)} />
       <Row justify="flex-end" gap="sm" wrap>
         {item?.status === 'published' ? (
           <Button
-            grow={grow}
+            {...size}
             label={t('content.editor.saveChanges')}
             busy={form.isSubmitting}
             onPress={save}
@@ -40,13 +38,13 @@ const EditorButtons = ({ editor: { form, item, upload, save, publish } }) => {
         ) : (
           <>
             <Button
-              grow={grow}
+              {...size}
               variant="outline"
               label={t('content.editor.saveDraft')}
               onPress={save}
             />
             <Button
-              grow={grow}
+              {...size}
               label={t('content.editor.publish')}
               busy={form.isSubmitting}
               onPress={publish}

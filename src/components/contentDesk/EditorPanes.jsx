@@ -7,13 +7,14 @@ import ItemPage from '../content/ItemPage.jsx';
 import { Card, Row, Segments, Stack } from '../ui/index.js';
 import EditorFields from './EditorFields.jsx';
 
-const Preview = ({ values }) => {
+const Preview = ({ editor }) => {
   const { t } = useTranslation();
-  const draft = useDeferredValue(values);
+  const draft = useDeferredValue(editor.form.values);
   const item = {
     ...draft,
     title: draft.title || t('content.editor.untitled'),
     readingMinutes: readingMinutes(draft.body),
+    durationSec: (draft.video ?? editor.item)?.durationSec,
   };
   return (
     <Card role="region" aria-label={t('content.editor.preview')}>
@@ -27,7 +28,7 @@ const EditorPanes = ({ editor }) => {
   const { t } = useTranslation();
   const wide = useWideWindow();
   const [previewing, setPreviewing] = useState(false);
-  const preview = <Preview values={editor.form.values} />;
+  const preview = <Preview editor={editor} />;
   const panes = [
     { value: false, label: t('content.editor.write') },
     { value: true, label: t('content.editor.preview') },

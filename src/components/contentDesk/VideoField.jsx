@@ -29,7 +29,7 @@ const VideoField = ({ videoUrl, value, problem, onChange }) => {
       }
       problem={problem}
     >
-      {uri && <Player key={uri} uri={uri} paused onLoad={noteDuration} />}
+      {uri && <Player key={uri} uri={uri} onLoad={noteDuration} />}
       <Button
         variant="tinted"
         icon="videocam-outline"
