@@ -45,7 +45,7 @@ test('an article saved elsewhere is readable after an offline start, until it is
 
   await openApp({ ...device, serverUrl: `http://127.0.0.1:${deadEnd.address().port}` });
   await tap('Profile', 'tab');
-  await tap('Saved');
+  await tap('Saved content');
   await tap(/On the train/);
   await sees(article.body);
   await sees("You're offline");
