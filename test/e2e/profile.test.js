@@ -99,3 +99,15 @@ test('once two-step is on, a mailed code needs a recovery code beside it', async
   await tap(sheet(page), 'Turn off');
   await sees(page, 'Add a second lock');
 });
+
+test('a psychologist in another zone is warned, then switches', async t => {
+  const psychologist = await server.addPsychologist({ timeZone: 'Europe/Berlin' });
+  const page = await openApp(t, { as: psychologist, timezoneId: 'Europe/London' });
+  await tap(page, 'Switch zone');
+  await sees(sheet(page), 'Your weekly hours will follow the clock');
+  assert.equal((await ok(psychologist.get('/me'))).timeZone, 'Europe/Berlin');
+
+  await tap(sheet(page), 'Switch zone');
+  await stopsSeeing(page, 'In another time zone?');
+  assert.equal((await ok(psychologist.get('/me'))).timeZone, 'Europe/London');
+});

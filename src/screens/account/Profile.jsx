@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import SignOutSheet from '../../components/accounts/SignOutSheet.jsx';
 import ZoneOffer from '../../components/accounts/ZoneOffer.jsx';
 import Screen from '../../components/layout/Screen.jsx';
+import PendingDeletion from '../../components/privacy/PendingDeletion.jsx';
 import {
   Avatar,
   Button,
@@ -71,6 +72,7 @@ const Profile = ({ navigation }) => {
           onPress={() => navigation.navigate('EditProfile')}
         />
       </Card>
+      {user.deletionRequestedAt && <PendingDeletion requestedAt={user.deletionRequestedAt} />}
       {user.role === 'reviewer' && <ZoneOffer />}
       {Object.entries(MENUS).map(([menu, icons]) => (
         <Menu key={menu} title={t(`accounts.menus.${menu}`)}>
