@@ -1,8 +1,29 @@
-import { deviceZone, inhabitedZones, sameZone } from './time.js';
+import { deviceZone } from './time.js';
 
-/** The device's zone under today's name: browsers still say Asia/Calcutta for Asia/Kolkata. */
-export const listedDeviceZone = () => {
-  const zone = deviceZone();
-  const listed = ['UTC', ...inhabitedZones()];
-  return listed.includes(zone) ? zone : (listed.find(other => sameZone(other, zone)) ?? zone);
+// Intl still reports these zones by names that the time zone database has retired.
+const RENAMED = {
+  'Africa/Asmera': 'Africa/Asmara',
+  'America/Buenos_Aires': 'America/Argentina/Buenos_Aires',
+  'America/Catamarca': 'America/Argentina/Catamarca',
+  'America/Coral_Harbour': 'America/Atikokan',
+  'America/Cordoba': 'America/Argentina/Cordoba',
+  'America/Godthab': 'America/Nuuk',
+  'America/Indianapolis': 'America/Indiana/Indianapolis',
+  'America/Jujuy': 'America/Argentina/Jujuy',
+  'America/Louisville': 'America/Kentucky/Louisville',
+  'America/Mendoza': 'America/Argentina/Mendoza',
+  'Asia/Calcutta': 'Asia/Kolkata',
+  'Asia/Katmandu': 'Asia/Kathmandu',
+  'Asia/Rangoon': 'Asia/Yangon',
+  'Asia/Saigon': 'Asia/Ho_Chi_Minh',
+  'Atlantic/Faeroe': 'Atlantic/Faroe',
+  'Europe/Kiev': 'Europe/Kyiv',
+  'Pacific/Enderbury': 'Pacific/Kanton',
+  'Pacific/Ponape': 'Pacific/Pohnpei',
+  'Pacific/Truk': 'Pacific/Chuuk',
 };
+
+export const currentZoneName = zone => RENAMED[zone] ?? zone;
+
+/** The device's zone, under the name that the list of zones gives it. */
+export const listedDeviceZone = () => currentZoneName(deviceZone());

@@ -1,6 +1,5 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { act, renderHook, waitFor } from '@testing-library/react-native';
-import moment from 'moment-timezone';
 import { createFixedAccounts, FIXED_USER } from '../../dev/standIns/fixedAccounts.js';
 import { queryClient } from '../../src/api/queryClient.js';
 import { useZoneOffer } from '../../src/hooks/useZoneOffer.js';
@@ -10,6 +9,11 @@ import { createDevice } from './support/device.js';
 
 const Queries = props => <QueryClientProvider client={queryClient} {...props} />;
 
+const useWatchedOffer = () => ({
+  ...useZoneOffer(),
+  settled: queryClient.getQueryState(['zoneOffer']).status === 'success',
+});
+
 const signInWithZone = async timeZone => {
   installPorts(createDevice());
   await beginSignIn(await createFixedAccounts({ ...FIXED_USER, timeZone }).login());
@@ -17,10 +21,9 @@ const signInWithZone = async timeZone => {
 
 /** Opens the app with the device in `zone`, and gives the zone that is offered. */
 const offerIn = async (zone, { decline } = {}) => {
-  jest.spyOn(moment.tz, 'guess').mockReturnValue(zone);
-  const { result, rerender, unmount } = renderHook(useZoneOffer, { wrapper: Queries });
-  await waitFor(() => expect(queryClient.isFetching()).toBe(0));
-  rerender();
+  jest.spyOn(Intl.DateTimeFormat.prototype, 'resolvedOptions').mockReturnValue({ timeZone: zone });
+  const { result, unmount } = renderHook(useWatchedOffer, { wrapper: Queries });
+  await waitFor(() => expect(result.current.settled).toBe(true));
   const offered = result.current.zone;
   if (decline) await act(result.current.decline);
   unmount();
