@@ -3,7 +3,15 @@ import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import sql from 'sql-template-tag';
 import { PASSWORD } from '../support/accounts.js';
-import { control, sees, startBrowserTest, stopsSeeing, tap, type } from '../support/browser.js';
+import {
+  control,
+  sees,
+  sheet,
+  startBrowserTest,
+  stopsSeeing,
+  tap,
+  type,
+} from '../support/browser.js';
 import { ok } from '../support/httpClient.js';
 
 const { server, openApp } = await startBrowserTest();
@@ -114,6 +122,25 @@ test(
   },
 );
 
+test('joining and cancelling say that the device is offline', async t => {
+  const [client, psychologist] = await Promise.all([server.addClient(), server.addPsychologist()]);
+  for (const startsAt of ['2027-02-01T08:05:00Z', '2027-02-04T10:00:00Z']) {
+    await server.addSession({ client, psychologist, startsAt });
+  }
+  const page = await openApp(t, { as: client, path: 'sessions' });
+  const enabled = name => page.getByRole('button', { name, exact: true, disabled: false });
+  await enabled('Join').waitFor();
+  await page.context().setOffline(true);
+
+  await enabled('Cancel').click();
+  await tap(sheet(page), 'Cancel session');
+  await sees(sheet(page), "You're offline. Try again");
+  await tap(sheet(page), 'Keep session');
+  await enabled('Join').click();
+  await sees(page, "You're offline. Try again");
+  assert.match(page.url(), /sessions$/);
+});
+
 test('a refused edit says why, and does not hold up the next', async t => {
   const client = await server.addClient();
   const page = await openApp(t, { as: client, path: 'wellbeing' });
@@ -158,7 +185,7 @@ test("an unsent edit outlives an expired sign-in, and never reaches the next per
   await sees(page, 'No check-ins in this period');
   await tap(page, 'Profile', 'tab');
   await tap(page, 'Sign out');
-  await tap(page.getByRole('dialog'), 'Sign out');
+  await tap(sheet(page), 'Sign out');
 
   await signIn(writer);
   await sees(page, '1 check-in, at 2.0 of 5.');

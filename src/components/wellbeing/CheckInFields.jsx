@@ -14,9 +14,7 @@ const CheckInFields = ({ form, question }) => {
   const tags = [...new Set([...EMOTIONS, ...form.initialValues.tags])];
   return (
     <>
-      <Text variant="subheading" heading={2}>
-        {question}
-      </Text>
+      <Text variant="strong">{question}</Text>
       <FacePicker label={question} {...form.field('score')} />
       {form.values.score !== null && (
         <>

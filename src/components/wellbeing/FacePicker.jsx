@@ -22,7 +22,7 @@ const FacePicker = ({ label, value, onChange }) => {
             style={[styles.face, chosen && styles.chosen]}
           >
             <MoodFace score={score} size={44} />
-            <Text variant="label" color={chosen ? 'deep' : 'secondary'} center>
+            <Text variant="caption" color={chosen ? 'deep' : 'secondary'} center>
               {name}
             </Text>
           </Tappable>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useCheckInForm } from '../../hooks/useCheckInForm.js';
 import { useToday } from '../../hooks/useFormat.js';
 import SubmitButton from '../forms/SubmitButton.jsx';
-import { Button, Card, Row, Skeleton, Stack, Text } from '../ui/index.js';
+import { Button, Card, Row, Section, Skeleton, Stack, Text } from '../ui/index.js';
 import CheckInFields from './CheckInFields.jsx';
 import MoodFace from './MoodFace.jsx';
 
@@ -15,7 +15,7 @@ const CheckedIn = ({ entry }) => {
       <Row>
         <MoodFace score={entry.score} size={56} />
         <Stack gap="none" grow>
-          <Text variant="small" color="secondary" heading={2}>
+          <Text variant="small" color="secondary">
             {t('wellbeing.mood.todaysCheckIn')}
           </Text>
           <Text variant="subheading">{t(`wellbeing.scores.${entry.score}`)}</Text>
@@ -41,14 +41,21 @@ const TodayCheckIn = ({ mood }) => {
     onSaved: ({ resetForm }) => resetForm(),
   });
 
-  if (!mood.ready) return <Skeleton rows={1} height={160} />;
   // An entry that arrives from another device must not sweep away what is being typed.
-  if (entry && !form.dirty) return <CheckedIn entry={entry} />;
+  const card =
+    entry && !form.dirty ? (
+      <CheckedIn entry={entry} />
+    ) : (
+      <Card gap="lg">
+        <CheckInFields form={form} question={t('wellbeing.mood.askToday')} />
+        {form.dirty && <SubmitButton form={form} label={t('wellbeing.mood.save')} />}
+      </Card>
+    );
+
   return (
-    <Card gap="lg">
-      <CheckInFields form={form} question={t('wellbeing.mood.askToday')} />
-      {form.dirty && <SubmitButton form={form} label={t('wellbeing.mood.save')} />}
-    </Card>
+    <Section title={t('wellbeing.mood.title')} hint={t('wellbeing.mood.hint')}>
+      {mood.ready ? card : <Skeleton rows={1} height={160} />}
+    </Section>
   );
 };
 
