@@ -1,6 +1,6 @@
 import { cancelFutureSessions } from '../appointments/cancelFutureSessions.js';
 import { discardCode } from '../auth/mailedCodes.js';
-import { findUser } from '../auth/queries.js';
+import { lockUser } from '../auth/queries.js';
 import { signOutDevices } from '../auth/signOutDevices.js';
 import { notFound } from '../http/errors.js';
 import { digestOf } from '../infrastructure/digest.js';
@@ -13,8 +13,11 @@ import {
   deleteRateLimits,
   deleteSessionsOfNobody,
   dropQueuedJobs,
+  leaveWaitlists,
 } from './erasureQueries.js';
 import { recordStaffAction } from './recordStaffAction.js';
+
+const DEADLOCK = '40P01';
 
 /** What names the person without hanging from their account. */
 const dropLooseTraces = async (services, tx, { id, email }) => {
@@ -24,11 +27,13 @@ const dropLooseTraces = async (services, tx, { id, email }) => {
   await dropQueuedJobs(tx, id);
 };
 
-const erase = async (services, tx, user) => {
-  // First, because it takes the locks that a booking waits for.
+const erase = async (services, tx, userId) => {
+  // The user, then the calendars: the order in which bookings and profile changes lock them.
+  const user = await lockUser(tx, userId);
   await cancelFutureSessions(services, tx, user);
   const clearText = user.role === 'client' ? clearClientText : clearPsychologistText;
   await clearText(tx, user.id);
+  await leaveWaitlists(tx, user.id);
   // The cascade would delete the devices too, but leave their sockets open.
   await signOutDevices(services, tx, user.id);
   await deleteAccount(tx, user.id);
@@ -36,19 +41,26 @@ const erase = async (services, tx, user) => {
   await dropLooseTraces(services, tx, user);
 };
 
-/** Completing a request again changes nothing, so a lost reply can be retried. */
-export const completeDeletion = (services, reviewer, requestId) =>
+const tryCompleting = (services, reviewer, requestId) =>
   services.db.transaction(async tx => {
     await awaitOtherErasures(tx);
     const request = await lockRequest(tx, requestId);
     if (!request) throw notFound();
     if (request.status === 'done') return request;
 
-    await erase(services, tx, await findUser(tx, request.userId));
+    await erase(services, tx, request.userId);
     await recordStaffAction(services, tx, {
       reviewerId: reviewer.id,
       action: 'deletion_completed',
       subjectId: request.userId,
     });
     return markCompleted(tx, requestId, services.clock.now());
+  });
+
+/** Completing a request again changes nothing, so a lost reply can be retried. */
+export const completeDeletion = (services, reviewer, requestId) =>
+  tryCompleting(services, reviewer, requestId).catch(error => {
+    // The cascade can collide with a write that the person is making at that very moment.
+    if (error.code !== DEADLOCK) throw error;
+    return tryCompleting(services, reviewer, requestId);
   });

@@ -17,6 +17,10 @@ export const clearPsychologistText = (tx, psychologistId) =>
     UPDATE appointments SET sealed_cancel_reason = NULL
     WHERE psychologist_id = ${psychologistId} AND status = 'cancelled_psychologist'`);
 
+/** Left to the cascade, this would deadlock with a waitlist that is being notified. */
+export const leaveWaitlists = (tx, clientId) =>
+  tx.run(sql`DELETE FROM waitlist WHERE client_id = ${clientId}`);
+
 /** Takes every personal row with it, by cascade. */
 export const deleteAccount = (tx, id) => tx.run(sql`DELETE FROM accounts WHERE id = ${id}`);
 

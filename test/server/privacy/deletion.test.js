@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { after, afterEach, test } from 'node:test';
 import sql from 'sql-template-tag';
 import { enqueue } from '../../../server/infrastructure/queue.js';
@@ -173,6 +174,16 @@ test('bookings that race an erasure leave no session with the erased person', as
     for (const { status } of await Promise.all(bookings)) assert.ok(status < 500);
     assert.deepEqual(await upcomingOf(leaver === 'client' ? psychologist : client), []);
   }
+});
+
+test('an erasure goes through while the psychologist keeps changing their profile', async () => {
+  const psychologist = await server.addPsychologist();
+  const renameUntilRefused = async () => {
+    const { status } = await psychologist.patch('/me', { displayName: randomUUID() });
+    return status === 200 ? renameUntilRefused() : status;
+  };
+  const [lastStatus] = await Promise.all([renameUntilRefused(), erase(psychologist)]);
+  assert.ok([401, 404].includes(lastStatus));
 });
 
 test('of a withdrawal and a completion at once, exactly one takes effect', async () => {
