@@ -50,7 +50,10 @@ export const openDatabase = (connectionString, log) => {
     connectionTimeoutMillis: 10_000,
     statement_timeout: 15_000,
     idle_in_transaction_session_timeout: 30_000,
+    // The two above are kept by the database, so they do not help when it goes silent.
+    query_timeout: 20_000,
     keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
   });
   const reportLoss = err => log.warn({ err }, 'database connection lost');
   // The pool watches idle connections only; one lost in use would otherwise crash the process.

@@ -1,7 +1,11 @@
-import { Refusal } from './errors.js';
+import { notFound, Refusal } from './errors.js';
+
+const FOREIGN_KEY_VIOLATION = '23503';
 
 const refusalFor = error => {
   if (error instanceof Refusal) return error;
+  // What the new row belongs to was deleted while the request ran.
+  if (error.code === FOREIGN_KEY_VIOLATION) return notFound();
   // Express and its body parser give the caller's faults a 4xx status.
   if (error.status === 413) return new Refusal(413, 'too_large', 'The request is too large.');
   if (error.status >= 400 && error.status < 500) {
