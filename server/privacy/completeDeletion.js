@@ -10,14 +10,12 @@ import {
   clearClientText,
   clearPsychologistText,
   deleteAccount,
+  deleteContendedRows,
   deleteRateLimits,
   deleteSessionsOfNobody,
   dropQueuedJobs,
-  leaveWaitlists,
 } from './erasureQueries.js';
 import { recordStaffAction } from './recordStaffAction.js';
-
-const DEADLOCK = '40P01';
 
 /** What names the person without hanging from their account. */
 const dropLooseTraces = async (services, tx, { id, email }) => {
@@ -33,7 +31,7 @@ const erase = async (services, tx, userId) => {
   await cancelFutureSessions(services, tx, user);
   const clearText = user.role === 'client' ? clearClientText : clearPsychologistText;
   await clearText(tx, user.id);
-  await leaveWaitlists(tx, user.id);
+  await deleteContendedRows(tx, user.id);
   // The cascade would delete the devices too, but leave their sockets open.
   await signOutDevices(services, tx, user.id);
   await deleteAccount(tx, user.id);
@@ -41,7 +39,8 @@ const erase = async (services, tx, userId) => {
   await dropLooseTraces(services, tx, user);
 };
 
-const tryCompleting = (services, reviewer, requestId) =>
+/** Completing a request again changes nothing, so a lost reply can be retried. */
+export const completeDeletion = (services, reviewer, requestId) =>
   services.db.transaction(async tx => {
     await awaitOtherErasures(tx);
     const request = await lockRequest(tx, requestId);
@@ -55,12 +54,4 @@ const tryCompleting = (services, reviewer, requestId) =>
       subjectId: request.userId,
     });
     return markCompleted(tx, requestId, services.clock.now());
-  });
-
-/** Completing a request again changes nothing, so a lost reply can be retried. */
-export const completeDeletion = (services, reviewer, requestId) =>
-  tryCompleting(services, reviewer, requestId).catch(error => {
-    // The cascade can collide with a write that the person is making at that very moment.
-    if (error.code !== DEADLOCK) throw error;
-    return tryCompleting(services, reviewer, requestId);
   });

@@ -17,9 +17,11 @@ export const clearPsychologistText = (tx, psychologistId) =>
     UPDATE appointments SET sealed_cancel_reason = NULL
     WHERE psychologist_id = ${psychologistId} AND status = 'cancelled_psychologist'`);
 
-/** Left to the cascade, this would deadlock with a waitlist that is being notified. */
-export const leaveWaitlists = (tx, clientId) =>
-  tx.run(sql`DELETE FROM waitlist WHERE client_id = ${clientId}`);
+/** Their writers lock the row and then the user, so leaving them to the cascade can deadlock. */
+export const deleteContendedRows = (tx, userId) =>
+  tx.run(sql`
+    WITH waits AS (DELETE FROM waitlist WHERE client_id = ${userId})
+    DELETE FROM mood_months WHERE user_id = ${userId}`);
 
 /** Takes every personal row with it, by cascade. */
 export const deleteAccount = (tx, id) => tx.run(sql`DELETE FROM accounts WHERE id = ${id}`);
