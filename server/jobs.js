@@ -12,14 +12,22 @@ export const sweep = async services => {
 
 // The worker's own messages quote errors in full, and those can hold an address.
 const workerLog = log =>
-  new Logger(scope => (level, message, details) => {
-    if (level === 'error') {
-      log.warn(
-        { err: details?.error, task: details?.job?.task_identifier, scope: scope.label },
-        'job failed',
-      );
-    }
+  new Logger(() => (level, message, { error, job } = {}) => {
+    if (level === 'error' && !job) log.warn({ err: error }, 'job queue interrupted');
   });
+
+const asJob = (services, task) => async (payload, helpers) => {
+  try {
+    await task(services, payload, helpers);
+  } catch (err) {
+    const { job } = helpers;
+    const triesLeft = job.max_attempts - job.attempts;
+    const level = triesLeft > 0 ? 'warn' : 'error';
+    services.log[level]({ err, task: job.task_identifier, triesLeft }, 'job failed');
+    // The queue stores the message, where a mail server's own words would leave an address.
+    throw new Error(err.code ?? err.name, { cause: err });
+  }
+};
 
 export const workerOptions = services => {
   const tasks = Object.assign({ sweep }, ...features.map(feature => feature.tasks));
@@ -29,10 +37,7 @@ export const workerOptions = services => {
     noHandleSignals: true,
     concurrency: 4,
     taskList: Object.fromEntries(
-      Object.entries(tasks).map(([name, task]) => [
-        name,
-        (payload, helpers) => task(services, payload, helpers),
-      ]),
+      Object.entries(tasks).map(([name, task]) => [name, asJob(services, task)]),
     ),
   };
 };

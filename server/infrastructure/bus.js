@@ -28,7 +28,13 @@ export const openBus = async ({ db, sealer, settings, log }) => {
   };
 
   const listen = async () => {
-    listener = new pg.Client({ connectionString: settings.databaseUrl, keepAlive: true });
+    listener = new pg.Client({
+      connectionString: settings.databaseUrl,
+      connectionTimeoutMillis: 10_000,
+      // This connection only listens, so nothing else would show that it has gone dead.
+      keepAlive: true,
+      keepAliveInitialDelayMillis: 10_000,
+    });
     listener.on('notification', ({ payload }) => {
       deliveries = deliveries
         .then(() => deliver(JSON.parse(payload)))

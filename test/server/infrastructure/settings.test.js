@@ -1,7 +1,9 @@
 import assert from 'node:assert/strict';
-import { spawnSync } from 'node:child_process';
+import { execFile, spawnSync } from 'node:child_process';
 import { test } from 'node:test';
+import { promisify } from 'node:util';
 import { readSettings } from '../../../server/settings.js';
+import { startProxy } from '../../support/loopbackProxy.js';
 
 const COMPLETE = {
   DATABASE_URL: 'postgres://alento@localhost/alento',
@@ -37,4 +39,19 @@ test('the release server names every missing or malformed setting, shows no valu
   for (const complaint of [/PORT must be/, /TOKEN_SECRET is missing/, /DATA_KEY must be 64 hex/])
     assert.match(stderr, complaint);
   assert.doesNotMatch(stderr, /too-short/);
+});
+
+test('with no database to reach, it says what to check, shows no password, and exits', async t => {
+  const deadEnd = await startProxy();
+  t.after(deadEnd.close);
+  const env = {
+    ...COMPLETE,
+    DATABASE_URL: `postgres://alento:hush@127.0.0.1:${deadEnd.port}/alento`,
+  };
+  const { code, stderr } = await promisify(execFile)(process.execPath, ['server/index.js'], {
+    env,
+  }).catch(failure => failure);
+  assert.equal(code, 1);
+  assert.match(stderr, /^Alento cannot start: .+\nCheck that PostgreSQL is running.+\n$/);
+  assert.doesNotMatch(stderr, /hush/);
 });
