@@ -59,7 +59,7 @@ const EditorFields = ({ editor: { form, item } }) => {
 const styles = StyleSheet.create({
   frozen: { pointerEvents: 'none' },
   summary: { minHeight: 88 },
-  body: { height: 360, lineHeight: 24 },
+  body: { height: 360 },
 });
 
 export default EditorFields;

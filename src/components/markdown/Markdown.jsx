@@ -1,12 +1,12 @@
 import { memo } from 'react';
 import { View } from 'react-native';
-import { radius, space, themedStyles } from '../../theme/index.js';
+import { fonts, radius, space, themedStyles } from '../../theme/index.js';
 import { Row, Stack, Text } from '../ui/index.js';
 import { parseMarkdown } from './parseMarkdown.js';
 import Spans from './Spans.jsx';
 
 const Paragraph = ({ node }) => (
-  <Text selectable style={useStyles().prose}>
+  <Text variant="prose" selectable>
     <Spans nodes={node.children} />
   </Text>
 );
@@ -31,7 +31,7 @@ const Points = ({ node: { type, start = 1, children } }) => {
     <Stack role="list" gap="sm">
       {children.map((point, place) => (
         <Row key={place} role="listitem" align="flex-start" gap="sm">
-          <Text variant="strong" color="link" center style={[styles.prose, styles.marker]}>
+          <Text variant="prose" color="link" center style={styles.marker}>
             {type === 'ordered_list' ? `${Number(start) + place}.` : '•'}
           </Text>
           <Blocks nodes={point.children} gap="sm" grow />
@@ -66,9 +66,8 @@ const Blocks = ({ nodes, ...stack }) => (
 const Markdown = ({ text, language }) => <Blocks nodes={parseMarkdown(text)} lang={language} />;
 
 const useStyles = themedStyles(colors => ({
-  prose: { fontSize: 17, lineHeight: 27 },
   heading: { marginTop: space.sm },
-  marker: { flexShrink: 0, minWidth: space.xl },
+  marker: { flexShrink: 0, minWidth: space.xl, fontFamily: fonts.semibold },
   quote: {
     padding: space.lg,
     borderRadius: radius.md,
