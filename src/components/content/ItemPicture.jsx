@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { serverAddress } from '../../api/transport.js';
 import { radius, shadows, space, themedStyles } from '../../theme/index.js';
 import { Icon, Tappable } from '../ui/index.js';
@@ -12,20 +11,19 @@ const ItemPicture = ({ item }) => {
   const { t } = useTranslation();
   const styles = useStyles();
   const [started, setStarted] = useState(false);
-  if (!item.videoUrl) return <Cover item={item} height={168} style={styles.cover} />;
   if (started) return <Player uri={serverAddress(item.videoUrl)} autoPlay />;
   return (
-    <Tappable
-      aria-label={t('content.video.play')}
-      onPress={() => setStarted(true)}
-      style={styles.cover}
-    >
-      <Cover item={item} height={196} style={styles.cover}>
-        <View style={styles.play}>
+    <Cover item={item} height={184} style={styles.cover}>
+      {item.videoUrl && (
+        <Tappable
+          aria-label={t('content.video.play')}
+          onPress={() => setStarted(true)}
+          style={styles.play}
+        >
           <Icon name="play" size={30} color="deep" />
-        </View>
-      </Cover>
-    </Tappable>
+        </Tappable>
+      )}
+    </Cover>
   );
 };
 
