@@ -10,7 +10,7 @@ import {
   type,
 } from '../support/browser.js';
 import {
-  callersOf,
+  caller,
   CAMERA_AND_MICROPHONE,
   decodesFrames,
   enter,
@@ -22,9 +22,7 @@ import { startProxy } from '../support/loopbackProxy.js';
 import { addImminentSession } from '../support/rooms.js';
 import { startDevProcess } from '../support/serverProcess.js';
 
-const browserTest = await startBrowserTest({ now: null });
-const { server } = browserTest;
-const openCaller = callersOf(browserTest);
+const { server, openApp } = await startBrowserTest({ now: null });
 
 const say = async (page, text) => {
   await tap(page, 'Chat');
@@ -40,8 +38,8 @@ const reads = async (page, text) => {
 test('acceptance check 8: both tap Join, and see and hear each other', async t => {
   const { client, psychologist } = await addImminentSession(server);
   const [sam, helena] = await Promise.all([
-    openCaller(t, client, 'home'),
-    openCaller(t, psychologist, 'agenda'),
+    openApp(t, caller(client, 'home')),
+    openApp(t, caller(psychologist, 'agenda')),
   ]);
   await Promise.all([sam, helena].map(page => control(page, 'Join').first().click()));
   await sam.locator('[role=meter]:not([aria-valuenow="0"])').waitFor();
@@ -54,6 +52,12 @@ test('acceptance check 8: both tap Join, and see and hear each other', async t =
     await tap(sam, 'Turn camera off');
     await Promise.all([sees(helena, 'Muted'), sees(helena, 'Camera off')]);
     assert.deepEqual(await liveTracks(sam), ['audio']);
+  });
+
+  await t.test("the browser's Back button asks before it hangs up", async () => {
+    await sam.goBack();
+    await tap(sheet(sam), 'Stay');
+    await decodesFrames(sam);
   });
 
   await t.test('a reload rejoins, with the camera and microphone still off', async () => {
@@ -80,8 +84,8 @@ for (const [role, otherRole] of [
     const meeting = await addImminentSession(server);
     const path = `room/${meeting.session.id}`;
     const [denied, other] = await Promise.all([
-      openCaller(t, meeting[role], path, { permissions: ['microphone'] }),
-      openCaller(t, meeting[otherRole], path),
+      openApp(t, caller(meeting[role], path, { permissions: ['microphone'] })),
+      openApp(t, caller(meeting[otherRole], path)),
     ]);
     await sees(denied, "Alento isn't allowed to use your camera");
     await sees(denied, 'Allow “Camera” for this site');
@@ -108,8 +112,8 @@ test('a call across two processes outlives one being killed, and then a lost net
   const network = await startProxy(doomed.url, server.url);
   t.after(network.close);
   const [sam, helena] = await Promise.all([
-    openCaller(t, client, `room/${session.id}`, { url: network.url }),
-    openCaller(t, psychologist, `room/${session.id}`),
+    openApp(t, caller(client, `room/${session.id}`, { url: network.url })),
+    openApp(t, caller(psychologist, `room/${session.id}`)),
   ]);
   await Promise.all([sam, helena].map(enter));
   await seeAndHearEachOther([sam, helena]);
@@ -130,4 +134,17 @@ test('a call across two processes outlives one being killed, and then a lost net
     requested.filter(address => address.endsWith('/join-token')),
     [],
   );
+});
+
+test('the devices can be tried with no session, and are let go afterwards', async t => {
+  const page = await openApp(t, caller(await server.addClient(), 'device-check'));
+  await sees(page, 'Working');
+  await tap(page, 'Choose a microphone');
+  await tap(page, 'Fake Audio Input 2', 'radio');
+  await page.getByRole('radio', { name: 'Fake Audio Input 2', checked: true }).waitFor();
+  assert.deepEqual(await liveTracks(page), ['video', 'audio']);
+
+  await tap(page, 'Done');
+  await sees(page, "Start when you're ready");
+  assert.deepEqual(await liveTracks(page), []);
 });

@@ -4,7 +4,7 @@ import { after, test } from 'node:test';
 import { setTimeout as pause } from 'node:timers/promises';
 import { SECOND } from '@alento/domain/time.js';
 import { sees, startBrowserTest, stopsSeeing } from '../support/browser.js';
-import { callersOf, enter, seeAndHearEachOther, statisticsOf } from '../support/calls.js';
+import { caller, enter, seeAndHearEachOther, statisticsOf } from '../support/calls.js';
 import { startProxy } from '../support/loopbackProxy.js';
 import { addImminentSession } from '../support/rooms.js';
 import { shippedConfiguration, startCoturn } from './coturn.js';
@@ -14,14 +14,12 @@ after(coturn.stop);
 
 const RELAY_URL = `turn:127.0.0.1:${coturn.port}`;
 const relay = { urls: [RELAY_URL], secret: coturn.secret };
-const browserTest = await startBrowserTest({ now: null, settings: { relay } });
-const { server } = browserTest;
-const openCaller = callersOf(browserTest);
+const { server, openApp } = await startBrowserTest({ now: null, settings: { relay } });
 
 /** Enters the room, reaching the relay at `relayUrl`. Gives the page and every frame that it sends. */
 const arrive = async (t, person, session, { relayUrl = RELAY_URL, url } = {}) => {
   relay.urls = [relayUrl];
-  const page = await openCaller(t, person, `room/${session.id}`, { url });
+  const page = await openApp(t, caller(person, `room/${session.id}`, { url }));
   const sent = [];
   page.on('websocket', socket => {
     if (socket.url().includes('/rooms/'))

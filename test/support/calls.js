@@ -8,6 +8,7 @@ export const CAMERA_AND_MICROPHONE = ['camera', 'microphone'];
 
 // Runs in the page. It only takes note of what the app makes.
 const watchMedia = () => {
+  if (location.href === 'about:blank') return;
   const watched = (window.watched = { connections: [], tracks: [] });
   window.RTCPeerConnection = class extends RTCPeerConnection {
     constructor(configuration) {
@@ -24,19 +25,14 @@ const watchMedia = () => {
   };
 };
 
-/**
- * Takes startBrowserTest's result. Gives `openCaller(t, person, path, options)`, a new device whose
- * media is watched. `url` is where it finds the server; other options are those of a context.
- */
-export const callersOf =
-  ({ server, openApp }) =>
-  async (t, person, path, { url = server.url, ...options } = {}) => {
-    const page = await openApp(t, { permissions: CAMERA_AND_MICROPHONE, ...options });
-    page.setDefaultTimeout(PATIENCE_MS);
-    await page.addInitScript(watchMedia);
-    await page.goto(`${url}/app/${path}?as=${person.email}`);
-    return page;
-  };
+/** The options of `openApp` for a device that can make calls, and whose media is watched. */
+export const caller = (person, path, options) => ({
+  as: person,
+  path,
+  permissions: CAMERA_AND_MICROPHONE,
+  initScript: watchMedia,
+  ...options,
+});
 
 export const enter = page => tap(page, 'Join now');
 

@@ -1,6 +1,7 @@
 import { MINUTE, SECOND, toMs } from '@alento/domain/time.js';
 import { useTranslation } from 'react-i18next';
 import { useNow } from '../../hooks/useNow.js';
+import { useTitleFocus } from '../../hooks/useTitleFocus.js';
 import { radius, space, themedStyles } from '../../theme/index.js';
 import { Icon, Row, Text } from '../ui/index.js';
 
@@ -15,7 +16,7 @@ const RoomHeader = ({ ticket: { startsAt, endsAt } }) => {
   return (
     <Row gap="sm" style={styles.header}>
       <Icon name="lock-closed" size={14} color="secondary" />
-      <Text variant="label" color="secondary" heading={1} grow>
+      <Text ref={useTitleFocus()} tabIndex={-1} variant="label" color="secondary" heading={1} grow>
         {t('call.privateRoom')}
       </Text>
       <Text role="timer" variant="smallStrong" color="onStage" style={styles.timer}>
