@@ -41,8 +41,3 @@
   src: url('@fontsource-variable/inter/files/inter-latin-wght-normal.woff2');
   unicode-range: U+0000-00FF, U+0131, U+0152-0153, U+2000-206F, U+20AC, U+2212;
 }
-@font-face {
-  font-family: Ionicons;
-  font-display: block;
-  src: url('@react-native-vector-icons/ionicons/fonts/Ionicons.ttf');
-}

@@ -1,3 +1,4 @@
+import iconFont from '@react-native-vector-icons/ionicons/fonts/Ionicons.ttf';
 import { createRoot } from 'react-dom/client';
 import App from '../src/App.jsx';
 import { i18n } from '../src/config/i18n.js';
@@ -5,6 +6,7 @@ import './fonts.css';
 import './page.css';
 
 export const openBrowserApp = ports => {
+  document.fonts.add(new FontFace('Ionicons', `url(${iconFont})`, { display: 'block' }));
   i18n.on('languageChanged', language => (document.documentElement.lang = language));
   // Only a fresh page can fetch a part of the app that failed to load, or that a release replaced.
   const restart = () => location.assign('/app/');

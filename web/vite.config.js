@@ -2,6 +2,7 @@ import { fileURLToPath } from 'node:url';
 import react from '@vitejs/plugin-react';
 import { defineConfig } from 'vite';
 import { VitePWA } from 'vite-plugin-pwa';
+import { usedIconsOnly } from './usedIconsOnly.js';
 
 const path = relative => fileURLToPath(new URL(relative, import.meta.url));
 
@@ -32,7 +33,7 @@ export default defineConfig({
   root: path('.'),
   base: '/app/',
   publicDir: path('public'),
-  plugins: [react(), offlineStart()],
+  plugins: [react(), usedIconsOnly(path('../src')), offlineStart()],
   define: { global: 'globalThis', __DEV__: 'false' },
   resolve: {
     alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],

@@ -52,8 +52,11 @@ const inspectLayout = () => {
     ...texts
       .filter(node => /^[a-z]+(\.[\w-]+)+$|\{\{/.test(node.textContent))
       .map(node => `untranslated: ${nameOf(node)}`),
+    ...texts
+      .filter(node => node.textContent === '?')
+      .map(node => `unknown icon: ${nameOf(node.parentElement)}`),
   ];
 };
 
-/** Targets too small for a thumb, content off the side of the window, and raw dictionary keys. */
+/** Targets too small for a thumb, content off the side of the window, raw keys and unknown icons. */
 export const layoutFindings = page => page.evaluate(inspectLayout);

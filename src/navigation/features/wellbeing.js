@@ -1,4 +1,5 @@
 import { lazy } from 'react';
+import Help from '../../screens/Help.jsx';
 import { EVERYONE } from '../audiences.js';
 
 const forClient = (name, path, load) => ({
@@ -29,7 +30,8 @@ export default {
       name: 'Help',
       path: 'help',
       audience: EVERYONE,
-      component: lazy(() => import('../../screens/Help.jsx')),
+      // Not on demand: it has to open even if the connection drops during the first visit.
+      component: Help,
     },
   ],
   overlays: [

@@ -35,7 +35,9 @@ export const withRealServer = () => {
 
   beforeAll(async () => {
     child = fork(require.resolve('./serverProcess.js'), { execArgv: [] });
-    [{ url: server.url }] = await once(child, 'message');
+    const died = new AbortController();
+    child.once('exit', () => died.abort(new Error('The test server stopped.')));
+    [{ url: server.url }] = await once(child, 'message', { signal: died.signal });
     child.on('message', ({ id, result, error }) =>
       error ? waiting[id].reject(new Error(error)) : waiting[id].resolve(result),
     );
