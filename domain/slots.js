@@ -93,16 +93,24 @@ const freeSlotsIn = (calendar, window) => {
 
 export const freeSlots = (calendar, now) => freeSlotsIn(calendar, bookingWindow(now));
 
-export const findSlot = (calendar, startsAt, now) =>
-  freeSlots(calendar, now).find(slot => slot.startsAt === toMs(startsAt));
+export const findSlot = (calendar, startsAt, now) => {
+  const { from, to } = bookingWindow(now);
+  const start = toMs(startsAt);
+  if (start < from || start > to) return undefined;
+  return freeSlotsIn(calendar, { from: start, to: start })[0];
+};
+
+// Most calendars have one within days, which spares working out the rest.
+const firstFreeSlotIn = (calendar, { from, to }) =>
+  freeSlotsIn(calendar, { from, to: from + 3 * DAY })[0] ?? freeSlotsIn(calendar, { from, to })[0];
 
 /** The grid's first slot, and the instant at which time alone may change that answer. */
 export const nextFreeSlot = (calendar, now) => {
-  const [first] = freeSlots(calendar, now);
+  const first = firstFreeSlotIn(calendar, bookingWindow(now));
   if (first) return { startsAt: first.startsAt, staleAt: first.startsAt - BOOKING_NOTICE + 1 };
   const { to: from } = bookingWindow(now);
   const beyond = { from, to: from + BOOKING_HORIZON };
-  const [firstBeyond] = freeSlotsIn(calendar, beyond);
+  const firstBeyond = firstFreeSlotIn(calendar, beyond);
   return { startsAt: null, staleAt: (firstBeyond?.startsAt ?? beyond.to) - BOOKING_HORIZON };
 };
 

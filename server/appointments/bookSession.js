@@ -78,14 +78,14 @@ export const rescheduleSession = (services, client, request) =>
     const old = await ownSession(tx, client, request.rescheduledFromId);
     return changeCalendar(services, tx, old.psychologistId, async calendar => {
       const now = services.clock.now();
-      const previous = await markCancelled(tx, old.id, { by: 'client', now });
+      const [previous] = await markCancelled(tx, [old.id], { by: 'client', now });
       if (!previous) throw notBooked();
       if (isPastChangeDeadline(old, now)) throw breaks('too_late');
       if (!calendar.listed) throw notFound();
       const slot = await claimSlot(tx, client, calendar, request, now);
 
       const session = await insertSession(tx, { ...old, ...request, ...slot }, now);
-      await removeFromWaitlist(tx, session);
+      if (calendar.hasWaitlist) await removeFromWaitlist(tx, session);
       await announceReschedule(services, tx, previous, session);
       return session;
     });

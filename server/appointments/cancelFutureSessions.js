@@ -18,15 +18,15 @@ const psychologistsOf = async (tx, client) => {
 
 const clearCalendar = async (services, tx, user, psychologistId) => {
   const onCalendar = commitment => commitment.psychologistId === psychologistId;
-  for (const series of (await listOpenSeries(tx, user)).filter(onCalendar)) {
-    await endSeriesForBoth(services, tx, series);
-  }
+  await endSeriesForBoth(services, tx, (await listOpenSeries(tx, user)).filter(onCalendar));
+
+  const upcomingIds = [];
   for (const session of (await listBookedSessions(tx, user)).filter(onCalendar)) {
     // A session past its end has taken place, but its call may still be running over.
-    if (isUpcoming(session, services.clock.now()))
-      await callOff(services, tx, session.id, { by: user.role });
+    if (isUpcoming(session, services.clock.now())) upcomingIds.push(session.id);
     else await closeRoom(services, tx, session.id);
   }
+  await callOff(services, tx, upcomingIds, { by: user.role });
 };
 
 /** For suspension and erasure. The other people are told, and given no reason. */

@@ -1,24 +1,22 @@
-import { isPastChangeDeadline } from '@alento/domain/policy.js';
+import { isPastChangeDeadline, joinOpensAt } from '@alento/domain/policy.js';
 import { changeCalendar } from '../availability/changeCalendar.js';
-import { invalidInput } from '../http/errors.js';
-import { announceCancellation } from '../notifications/announce.js';
+import { invalidInput, notFound } from '../http/errors.js';
+import { announceCancellations } from '../notifications/announce.js';
 import { closeRoom } from '../rooms/closeRoom.js';
-import { markCancelled } from './queries.js';
+import { countOwnSessions, markCancelled } from './queries.js';
 import { ownSession, readSession, readSessionsById } from './readSessions.js';
 import { breaks, notBooked } from './refusals.js';
 
-/** Cancels under the calendar's lock, with no question asked. False when it was not booked. */
-export const callOff = async (services, tx, id, { by, reason }) => {
-  const { clock, sealer } = services;
-  const session = await markCancelled(tx, id, {
-    by,
-    sealedReason: sealer.seal(reason),
-    now: clock.now(),
-  });
-  if (!session) return false;
-  await announceCancellation(services, tx, session);
-  await closeRoom(services, tx, id);
-  return true;
+/** Cancels under the calendar's lock, with no question asked. Gives how many were still booked. */
+export const callOff = async (services, tx, ids, { by, reason }) => {
+  const now = services.clock.now();
+  const sealedReason = services.sealer.seal(reason);
+  const sessions = await markCancelled(tx, ids, { by, sealedReason, now });
+  await announceCancellations(services, tx, sessions);
+  for (const session of sessions) {
+    if (now >= joinOpensAt(session)) await closeRoom(services, tx, session.id);
+  }
+  return sessions.length;
 };
 
 export const cancelSession = async (services, user, id, { reason }) => {
@@ -30,7 +28,7 @@ export const cancelSession = async (services, user, id, { reason }) => {
 
   await services.db.transaction(tx =>
     changeCalendar(services, tx, session.psychologistId, async () => {
-      if (!(await callOff(services, tx, id, { by: user.role, reason }))) throw notBooked();
+      if (!(await callOff(services, tx, [id], { by: user.role, reason }))) throw notBooked();
     }),
   );
   return readSession(services, user, id);
@@ -38,13 +36,12 @@ export const cancelSession = async (services, user, id, { reason }) => {
 
 /** One reason for several sessions. One that its client cancelled meanwhile stays as it is. */
 export const cancelSessions = async (services, psychologist, { appointmentIds, reason }) => {
+  const ids = [...new Set(appointmentIds)];
+  if ((await countOwnSessions(services.db, psychologist, ids)) < ids.length) throw notFound();
   await services.db.transaction(tx =>
-    changeCalendar(services, tx, psychologist.id, async () => {
-      for (const id of appointmentIds) {
-        await ownSession(tx, psychologist, id);
-        await callOff(services, tx, id, { by: 'psychologist', reason });
-      }
-    }),
+    changeCalendar(services, tx, psychologist.id, () =>
+      callOff(services, tx, ids, { by: 'psychologist', reason }),
+    ),
   );
-  return readSessionsById(services, appointmentIds);
+  return readSessionsById(services, ids);
 };

@@ -6,12 +6,12 @@ const withPeople = sessions => sql`
   SELECT session.id, client_id, psychologist_id, starts_at, ends_at, session.status,
     sealed_client_note, sealed_cancel_reason, rescheduled_from_id, series_id, session.price_cents,
     currency, client_joined_at, psychologist_joined_at, absence_announced_at, session.created_at,
-    session.updated_at,
-    (SELECT id FROM appointments WHERE rescheduled_from_id = session.id) AS rescheduled_to_id,
+    session.updated_at, listed_name AS psychologist_name, photo_id,
     (SELECT display_name FROM users WHERE id = client_id) AS client_name,
-    (SELECT display_name FROM users WHERE id = psychologist_id) AS psychologist_name,
-    (SELECT photo_id FROM psychologists WHERE user_id = psychologist_id) AS photo_id
-  FROM (${sessions}) session`;
+    CASE WHEN session.status = 'cancelled_client'
+      THEN (SELECT id FROM appointments WHERE rescheduled_from_id = session.id)
+    END AS rescheduled_to_id
+  FROM (${sessions}) session LEFT JOIN psychologists ON user_id = psychologist_id`;
 
 export const findOwnSession = (db, user, id) =>
   db.one(withPeople(sql`SELECT * FROM appointments WHERE id = ${id} AND ${belongsTo(user)}`));

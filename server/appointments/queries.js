@@ -14,6 +14,9 @@ export const listBookedSessions = (db, user) =>
     sql`SELECT ${sessionColumns} FROM appointments WHERE ${belongsTo(user)} AND status = 'booked'`,
   );
 
+export const countOwnSessions = (db, user, ids) =>
+  db.run(sql`SELECT FROM appointments WHERE id = ANY (${ids}) AND ${belongsTo(user)}`);
+
 export const insertSession = (tx, session, now) =>
   tx.one(sql`
     INSERT INTO appointments (client_id, psychologist_id, starts_at, ends_at, sealed_client_note,
@@ -24,12 +27,12 @@ export const insertSession = (tx, session, now) =>
       ${now}, ${now})
     RETURNING ${sessionColumns}`);
 
-/** Gives null when the session was no longer booked. */
-export const markCancelled = (tx, id, { by, sealedReason, now }) =>
-  tx.one(sql`
+/** Gives those of the sessions that were still booked. */
+export const markCancelled = (tx, ids, { by, sealedReason, now }) =>
+  tx.many(sql`
     UPDATE appointments
     SET status = ${`cancelled_${by}`}, sealed_cancel_reason = ${sealedReason}, updated_at = ${now}
-    WHERE id = ${id} AND status = 'booked'
+    WHERE id = ANY (${ids}) AND status = 'booked'
     RETURNING ${sessionColumns}`);
 
 export const markAbsenceAnnounced = (tx, id, now) =>

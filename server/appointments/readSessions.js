@@ -6,16 +6,28 @@ import { findOwnSession, listSessions, listSessionsById } from './listQueries.js
 // Enough for most weeks of an agenda in one request.
 const RANGE_PAGE_SIZE = 60;
 
-export const presentSession = (
-  { sealer },
-  { sealedClientNote, sealedCancelReason, clientName, psychologistName, photoId, ...session },
-) => ({
-  ...session,
-  videoCallId: session.id,
-  client: { displayName: clientName, photoUrl: null },
-  psychologist: { displayName: psychologistName, photoUrl: photoUrl(photoId) },
-  clientNote: sealer.open(sealedClientNote),
-  cancelReason: sealer.open(sealedCancelReason),
+export const presentSession = ({ sealer }, row) => ({
+  id: row.id,
+  clientId: row.clientId,
+  psychologistId: row.psychologistId,
+  client: { displayName: row.clientName, photoUrl: null },
+  psychologist: { displayName: row.psychologistName, photoUrl: photoUrl(row.photoId) },
+  startsAt: row.startsAt,
+  endsAt: row.endsAt,
+  status: row.status,
+  clientNote: sealer.open(row.sealedClientNote),
+  cancelReason: sealer.open(row.sealedCancelReason),
+  rescheduledFromId: row.rescheduledFromId,
+  rescheduledToId: row.rescheduledToId,
+  seriesId: row.seriesId,
+  videoCallId: row.id,
+  priceCents: row.priceCents,
+  currency: row.currency,
+  clientJoinedAt: row.clientJoinedAt,
+  psychologistJoinedAt: row.psychologistJoinedAt,
+  absenceAnnouncedAt: row.absenceAnnouncedAt,
+  createdAt: row.createdAt,
+  updatedAt: row.updatedAt,
 });
 
 export const ownSession = async (db, user, id) => {

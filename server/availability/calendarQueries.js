@@ -10,6 +10,7 @@ const calendarColumns = now => {
   return sql`
     user_id AS psychologist_id, users.time_zone, session_minutes, price_cents, accepting_new_clients,
     status = 'approved' AND users.deletion_requested_at IS NULL AS listed,
+    next_free_at, next_free_stale_at,
     ${jsonList(sql`
       SELECT weekday, start_time AS "startTime", end_time AS "endTime" FROM availability_blocks
       WHERE psychologist_id = user_id ORDER BY weekday, start_time`)} AS blocks,
@@ -44,9 +45,10 @@ export const loadCalendars = (db, psychologistIds, now) =>
   );
 
 export const loadCalendar = (db, psychologistId, now) =>
-  db.one(
-    sql`SELECT ${calendarColumns(now)} ${fromPsychologists} WHERE user_id = ${psychologistId}`,
-  );
+  db.one(sql`
+    SELECT ${calendarColumns(now)},
+      EXISTS (SELECT FROM waitlist WHERE psychologist_id = user_id) AS has_waitlist
+    ${fromPsychologists} WHERE user_id = ${psychologistId}`);
 
 /** The calendar, with whether it is `openToClient` and whether that client is `onWaitlist`. */
 export const loadCalendarFor = (db, { clientId, psychologistId }, now) =>
@@ -75,8 +77,7 @@ export const storeNextFree = (tx, slots) =>
       ${slots.map(slot => slot.startsAt && toIso(slot.startsAt))}::timestamptz[],
       ${slots.map(slot => toIso(slot.staleAt))}::timestamptz[]
     ) AS slot (psychologist_id, starts_at, stale_at)
-    WHERE user_id = slot.psychologist_id
-      AND (next_free_at, next_free_stale_at) IS DISTINCT FROM (slot.starts_at, slot.stale_at)`);
+    WHERE user_id = slot.psychologist_id`);
 
 export const findStaleNextFree = async (db, now) => {
   const rows = await db.many(

@@ -11,11 +11,11 @@ const gainsSlot = (before, after, now) => {
 };
 
 const tellWaitlist = async (services, tx, before, after) => {
-  const { psychologistId, listed } = after;
+  const { psychologistId } = after;
   const now = services.clock.now();
   const existing = gainsSlot(before, after, now);
   const newcomers = gainsSlot(asSeenByNewClient(before), asSeenByNewClient(after), now);
-  if (!listed || !(existing || newcomers)) return;
+  if (!existing && !newcomers) return;
 
   const quietSince = new Date(now - DAY);
   const waiting = await claimWaitingClients(tx, psychologistId, {
@@ -43,7 +43,7 @@ export const changeCalendar = async (services, tx, psychologistId, change) => {
   if (before) {
     const after = await loadCalendar(tx, psychologistId, now);
     await keepNextFree(tx, [after], now);
-    await tellWaitlist(services, tx, before, after);
+    if (after.listed && after.hasWaitlist) await tellWaitlist(services, tx, before, after);
   }
   return result;
 };

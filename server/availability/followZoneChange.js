@@ -9,6 +9,6 @@ export const followZoneChange = (services, tx, psychologistId) =>
     for (const series of await listOpenSeries(tx, { id: psychologistId, role: 'psychologist' })) {
       const moved = inNewZone(series, calendar.timeZone);
       if (fitsHours(moved, calendar)) await storeNextOccurrence(tx, moved, calendar.timeZone);
-      else await endSeriesForBoth(services, tx, series);
+      else await endSeriesForBoth(services, tx, [series]);
     }
   });

@@ -11,16 +11,23 @@ import { replaceHours } from './hoursQueries.js';
 
 const applyFirst = () => conflict('apply_first', 'Send your application before you set hours.');
 
+/** The part of a calendar that its psychologist sets. */
+export const chosenHours = calendar => {
+  const { sessionMinutes, acceptingNewClients, blocks, blockedDates, timeOff } = calendar;
+  return { sessionMinutes, acceptingNewClients, blocks, blockedDates, timeOff };
+};
+
 export const readAvailability = async (services, psychologist) => {
   const now = services.clock.now();
   const calendar = await loadCalendar(services.db, psychologist.id, now);
   if (!calendar) throw applyFirst();
-  const { psychologistId, priceCents, listed, booked, holds, ...hours } = calendar;
+  const { timeZone, booked, holds } = calendar;
   const conflicting = booked.filter(
     session => session.startsAt > now && !isWithinHours(calendar, session),
   );
   return {
-    ...hours,
+    ...chosenHours(calendar),
+    timeZone,
     booked: booked.map(spanAsIso),
     holds: holds.map(({ id, ...hold }) => hold),
     conflicts: await readSessionsById(
@@ -37,9 +44,9 @@ export const saveAvailability = async (services, psychologist, changes) => {
       if (!before) throw applyFirst();
       const calendar = { ...before, ...changes };
       await replaceHours(tx, calendar);
-      for (const series of await listOpenSeries(tx, psychologist)) {
-        if (!fitsHours(series, calendar)) await endSeriesForBoth(services, tx, series);
-      }
+      const open = await listOpenSeries(tx, psychologist);
+      const displaced = open.filter(series => !fitsHours(series, calendar));
+      await endSeriesForBoth(services, tx, displaced);
     }),
   );
   return readAvailability(services, psychologist);

@@ -1,4 +1,5 @@
 import { nextFreeSlot } from '@alento/domain/slots.js';
+import { toMs } from '@alento/domain/time.js';
 import {
   findStaleNextFree,
   loadCalendars,
@@ -12,15 +13,17 @@ const BATCH_SIZE = 100;
 export const asSeenByNewClient = calendar =>
   calendar.acceptingNewClients ? calendar : { ...calendar, blocks: [] };
 
+const isStored = ({ startsAt, staleAt }, { nextFreeAt, nextFreeStaleAt }) =>
+  startsAt === (nextFreeAt && toMs(nextFreeAt)) && staleAt === toMs(nextFreeStaleAt);
+
 /** Stores what Find shows for calendars that the transaction has locked. */
-export const keepNextFree = (tx, calendars, now) =>
-  storeNextFree(
-    tx,
-    calendars.map(calendar => ({
-      psychologistId: calendar.psychologistId,
-      ...nextFreeSlot(asSeenByNewClient(calendar), now),
-    })),
-  );
+export const keepNextFree = async (tx, calendars, now) => {
+  const moved = calendars.flatMap(calendar => {
+    const slot = nextFreeSlot(asSeenByNewClient(calendar), now);
+    return isStored(slot, calendar) ? [] : { ...slot, psychologistId: calendar.psychologistId };
+  });
+  if (moved.length > 0) await storeNextFree(tx, moved);
+};
 
 const refreshAll = async (tx, psychologistIds, now) => {
   await lockCalendars(tx, psychologistIds);

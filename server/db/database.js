@@ -3,6 +3,8 @@ import pg from 'pg';
 // Left to itself, pg turns a date into midnight in the host's zone.
 pg.types.setTypeParser(pg.types.builtins.DATE, date => date);
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
+// Several times faster than pg's own parser, which shows in lists.
+pg.types.setTypeParser(pg.types.builtins.TIMESTAMPTZ, instant => new Date(instant));
 
 const camelCase = name => name.replace(/_(.)/g, (_, letter) => letter.toUpperCase());
 
@@ -27,8 +29,10 @@ const queriesOn = connection => {
       rowMode: 'array',
     });
     statement.keys ??= fields.map(field => camelCase(field.name));
+    // An object that is given many keys one by one is slow to read ever after.
+    statement.blankRow ??= Object.fromEntries(statement.keys.map(key => [key, null]));
     return rows.map(cells => {
-      const row = {};
+      const row = { ...statement.blankRow };
       statement.keys.forEach((key, column) => (row[key] = cells[column]));
       return row;
     });

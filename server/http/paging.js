@@ -1,6 +1,9 @@
+import { raw } from 'sql-template-tag';
 import * as z from 'zod';
 
 export const PAGE_SIZE = 20;
+/** For LIMIT, where a parameter can have PostgreSQL plan the statement again on every call. */
+export const PAGE_LIMIT = raw(String(PAGE_SIZE + 1));
 
 const SEPARATOR = '\n';
 

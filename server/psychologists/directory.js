@@ -3,7 +3,7 @@ import { DAY, toMs } from '@alento/domain/time.js';
 import * as z from 'zod';
 import { refreshStaleNextFree } from '../availability/nextFree.js';
 import { notFound } from '../http/errors.js';
-import { cursor, PAGE_SIZE, pageOf } from '../http/paging.js';
+import { cursor, pageOf } from '../http/paging.js';
 import { listCards, listProfile } from './directoryQueries.js';
 import { photoUrl } from './photoUrl.js';
 
@@ -22,20 +22,26 @@ const withFreshSlots = async (services, read) => {
   return withFreshSlots(services, read);
 };
 
-const present = ({ currency }, { stale, photoId, ...profile }) => ({
-  ...profile,
-  photoUrl: photoUrl(photoId),
+const presentCard = ({ currency }, row) => ({
+  id: row.id,
+  displayName: row.displayName,
+  photoUrl: photoUrl(row.photoId),
+  specialties: row.specialties,
+  approach: row.approach,
+  languages: row.languages,
+  priceCents: row.priceCents,
   currency,
+  sessionMinutes: row.sessionMinutes,
+  acceptingNewClients: row.acceptingNewClients,
+  nextFreeAt: row.nextFreeAt,
 });
 
 export const findPsychologists = async (services, { availableThisWeek, ...filters }) => {
   const { db, clock, settings } = services;
   const now = clock.now();
   const freeBy = availableThisWeek ? new Date(toMs(now) + WEEK) : undefined;
-  const rows = await withFreshSlots(services, () =>
-    listCards(db, { ...filters, freeBy }, now, PAGE_SIZE + 1),
-  );
-  const cards = rows.map(row => present(settings, row));
+  const rows = await withFreshSlots(services, () => listCards(db, { ...filters, freeBy }, now));
+  const cards = rows.map(row => presentCard(settings, row));
   return pageOf(cards, card => [card.nextFreeAt ?? LAST, card.id]);
 };
 
@@ -43,5 +49,6 @@ export const showPsychologist = async (services, psychologistId) => {
   const { db, clock, settings } = services;
   const [row] = await withFreshSlots(services, () => listProfile(db, psychologistId, clock.now()));
   if (!row) throw notFound();
-  return present(settings, row);
+  const { bio, registrationNumber, approvedAt } = row;
+  return { ...presentCard(settings, row), bio, registrationNumber, approvedAt };
 };

@@ -1,10 +1,12 @@
 import sql, { join } from 'sql-template-tag';
+import { PAGE_LIMIT } from '../http/paging.js';
 
 const isListed = sql`status = 'approved' AND NOT leaving`;
 
+// pg reads JSON much faster than it reads an array.
 const cardColumns = sql`
-  user_id AS id, listed_name AS display_name, photo_id, specialties, approach, languages,
-  price_cents, session_minutes, accepting_new_clients,
+  user_id AS id, listed_name AS display_name, photo_id, approach, price_cents, session_minutes,
+  to_json(specialties) AS specialties, to_json(languages) AS languages, accepting_new_clients,
   CASE WHEN accepting_new_clients THEN next_free_at END AS next_free_at`;
 
 const CONDITIONS = {
@@ -18,7 +20,7 @@ const CONDITIONS = {
   after: ([order, id]) => sql`(find_order, user_id) > (${order}, ${id})`,
 };
 
-export const listCards = (db, filters, now, limit) => {
+export const listCards = (db, filters, now) => {
   const conditions = Object.entries(filters)
     .filter(([, value]) => value !== undefined && value !== '')
     .map(([name, value]) => CONDITIONS[name](value));
@@ -28,10 +30,10 @@ export const listCards = (db, filters, now, limit) => {
       FROM psychologists
       WHERE ${join([isListed, ...conditions], ' AND ')}
       ORDER BY find_order, user_id
-      LIMIT ${limit}`,
+      LIMIT ${PAGE_LIMIT}`,
     // A common word is best found by walking the list and a rare one through its index, so no
     // one plan suits every search.
-    { prepared: false },
+    { prepared: conditions.length === 0 },
   );
 };
 

@@ -1,22 +1,25 @@
 import { otherPersonId } from '../appointments/sides.js';
 import { changeCalendar } from '../availability/changeCalendar.js';
-import { ownSeries, seriesChanged, tellOfSeries } from './ownSeries.js';
+import { notifyAll } from '../notifications/announce.js';
+import { noticesOf, ownSeries, seriesChanged, tellOfSeries } from './ownSeries.js';
 import { listAbandonedSeries, markEnded } from './queries.js';
 
+const endNoticesOf = series =>
+  noticesOf(series, { kind: 'series_ended', userIds: [series.clientId, series.psychologistId] });
+
 /** Needs the calendar's lock. Sessions that are already booked stay booked. */
-export const endSeriesForBoth = async (services, tx, series) => {
-  if (!(await markEnded(tx, series.id))) return;
-  await tellOfSeries(services, tx, series, {
-    kind: 'series_ended',
-    userIds: [series.clientId, series.psychologistId],
-  });
+export const endSeriesForBoth = async (services, tx, seriesList) => {
+  if (seriesList.length === 0) return;
+  const ended = await markEnded(tx, seriesList);
+  await notifyAll(services, tx, ended.flatMap(endNoticesOf));
 };
 
 export const endOwnSeries = (services, user, id) =>
   services.db.transaction(async tx => {
     const series = await ownSeries(tx, user, id);
     await changeCalendar(services, tx, series.psychologistId, async () => {
-      if (!(await markEnded(tx, id))) throw seriesChanged();
+      const [ended] = await markEnded(tx, [series]);
+      if (!ended) throw seriesChanged();
       await tellOfSeries(services, tx, series, {
         kind: 'series_ended',
         userIds: [otherPersonId(series, user)],
@@ -29,7 +32,7 @@ export const endAbandonedSeries = async services => {
   for (const series of await listAbandonedSeries(services.db)) {
     await services.db.transaction(tx =>
       changeCalendar(services, tx, series.psychologistId, () =>
-        endSeriesForBoth(services, tx, series),
+        endSeriesForBoth(services, tx, [series]),
       ),
     );
   }

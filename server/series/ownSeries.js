@@ -11,15 +11,11 @@ export const ownSeries = async (db, user, id) => {
 export const seriesChanged = () =>
   conflict('series_changed', 'This series has already been answered or ended.');
 
-/** Tells each of `userIds` what happened to the series, or to its occurrence at `startsAt`. */
-export const tellOfSeries = (
-  services,
-  tx,
+/** For each of `userIds`: what happened to the series, or to its occurrence at `startsAt`. */
+export const noticesOf = (
   { appointmentId, nextStartsAt },
   { kind, userIds, startsAt = nextStartsAt },
-) =>
-  notifyAll(
-    services,
-    tx,
-    userIds.map(userId => ({ userId, kind, appointmentId, startsAt })),
-  );
+) => userIds.map(userId => ({ userId, kind, appointmentId, startsAt }));
+
+export const tellOfSeries = (services, tx, series, news) =>
+  notifyAll(services, tx, noticesOf(series, news));

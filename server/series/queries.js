@@ -55,5 +55,9 @@ export const storeNextOccurrence = (tx, series, timeZone) =>
 export const markAnswered = (tx, id, status) =>
   tx.run(sql`UPDATE series SET status = ${status} WHERE id = ${id} AND status = 'requested'`);
 
-export const markEnded = (tx, id) =>
-  tx.run(sql`UPDATE series SET status = 'ended' WHERE id = ${id} AND ${isOpen}`);
+/** Gives those of the series that were still open. */
+export const markEnded = (tx, seriesList) =>
+  tx.many(sql`
+    UPDATE series SET status = 'ended'
+    WHERE id = ANY (${seriesList.map(series => series.id)}) AND ${isOpen}
+    RETURNING appointment_id, client_id, psychologist_id, next_starts_at`);

@@ -9,9 +9,6 @@ export const insertReminders = (db, appointmentId, reminders) =>
       ${reminders.map(({ dueAt }) => toIso(dueAt))}::timestamptz[]
     )`);
 
-export const deleteReminders = (db, appointmentId) =>
-  db.run(sql`DELETE FROM reminders WHERE appointment_id = ${appointmentId}`);
-
 /**
  * Removes due reminders that no other worker holds, and gives each once for every participant,
  * with that person's settings.
