@@ -7,6 +7,8 @@ const UNCOMPILED = [
   '@noble',
   '@notifee',
   'uuid',
+  'p-limit',
+  'yocto-queue',
   'markdown-it',
   'entities',
   'standard-navigation',

@@ -3,6 +3,7 @@ import notifee, {
   AndroidImportance,
   AndroidVisibility,
 } from '@notifee/react-native';
+import pLimit from 'p-limit';
 
 const CHANNEL = 'call';
 
@@ -28,9 +29,9 @@ const start = async notice => {
 };
 
 // In order, so that a quick Leave cannot stop the service before it has started.
-let steps = Promise.resolve();
+const queue = pLimit(1);
 const inTurn = step => {
-  steps = steps.then(step).catch(error => console.warn('The call service failed.', error));
+  queue(step).catch(error => console.warn('The call service failed.', error));
 };
 
 /** Android cuts the microphone of an app in the background unless such a service is running. */

@@ -1,4 +1,5 @@
 import { SECOND } from '@alento/domain/time.js';
+import pLimit from 'p-limit';
 import { KINDS } from './devices.js';
 import { isWeak, sampleOf } from './quality.js';
 
@@ -21,13 +22,13 @@ export const openLink = ({ id, media, ticket, offers, tracks, send, onChange }) 
   let closed = false;
   let round = 0;
   let lastSample = null;
-  let steps = Promise.resolve();
+  const queue = pLimit(1);
 
   // A failed step needs no remedy of its own: a link that stays down is restarted, then replaced.
   const inTurn = step => {
-    steps = steps
-      .then(() => (closed ? undefined : step()))
-      .catch(error => closed || console.warn('A step of the call failed.', error));
+    queue(() => (closed ? undefined : step())).catch(
+      error => closed || console.warn('A step of the call failed.', error),
+    );
   };
   const whileOpen = act => value => closed || act(value);
   const tell = whileOpen(send);

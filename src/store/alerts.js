@@ -1,6 +1,7 @@
 // A reminder comes two ways: from the device's own schedule, and live from the server. This keeps
 // track of what the system has been handed, so that whichever is first is the only one to show.
 import { SECOND } from '@alento/domain/time.js';
+import pLimit from 'p-limit';
 import { ports } from '../ports/index.js';
 import { now } from './clock.js';
 
@@ -11,13 +12,7 @@ const SHORTEST_WAIT = 2 * SECOND;
 
 /** Ids that are scheduled or have shown. */
 const handedOver = new Set();
-let lastTask = Promise.resolve();
-
-const inTurn = task => {
-  const result = lastTask.then(task);
-  lastTask = Promise.allSettled([result]);
-  return result;
-};
+const inTurn = pLimit(1);
 
 const withdraw = async id => {
   await ports.push.cancelLocal(id);

@@ -1,4 +1,5 @@
 // The signed-in user's records on this device, each sealed under a key of that user's own.
+import pLimit from 'p-limit';
 import { ports } from '../ports/index.js';
 
 /** Records whose names start with this exist nowhere else, so they outlive an expired sign-in. */
@@ -8,14 +9,11 @@ const keyName = userId => `vault-key.${userId}`;
 
 let owner = null;
 // One task at a time: a slow write must not land after a later one, or after the wipe.
-let lastTask = Promise.resolve();
+const queue = pLimit(1);
 
 const inTurn = task => {
-  const taskOwner = owner;
-  if (!taskOwner) return Promise.reject(new Error('Nobody is signed in.'));
-  const result = lastTask.then(() => task(taskOwner));
-  lastTask = Promise.allSettled([result]);
-  return result;
+  if (!owner) return Promise.reject(new Error('Nobody is signed in.'));
+  return queue(task, owner);
 };
 
 const pathsUnder = async prefix =>

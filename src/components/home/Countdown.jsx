@@ -4,12 +4,12 @@ import { useByClock } from '../../hooks/useNow.js';
 import { radius, space, themedStyles } from '../../theme/index.js';
 import { Row, Stack, Text } from '../ui/index.js';
 
-/** Counts in minutes: ticking seconds would not calm anyone. */
-const Countdown = ({ to }) => {
+/** Counts in minutes: ticking seconds would not calm anyone. Then it shows its children. */
+const Countdown = ({ to, children }) => {
   const { t } = useTranslation();
   const styles = useStyles();
   const left = useByClock(now => Math.ceil((toMs(to) - now) / MINUTE) * MINUTE);
-  if (left <= 0) return null;
+  if (left <= 0) return children;
 
   const parts = Object.entries({
     days: Math.floor(left / DAY),

@@ -2,7 +2,8 @@ import { useTranslation } from 'react-i18next';
 import DetailsLink from '../sessions/DetailsLink.jsx';
 import JoinWhenOpen from '../sessions/JoinWhenOpen.jsx';
 import SessionHeading from '../sessions/SessionHeading.jsx';
-import { Card, Section } from '../ui/index.js';
+import SessionStatus from '../sessions/SessionStatus.jsx';
+import { Card, Row, Section } from '../ui/index.js';
 import Countdown from './Countdown.jsx';
 
 const NextSession = ({ session }) => {
@@ -16,7 +17,11 @@ const NextSession = ({ session }) => {
       >
         <SessionHeading session={session} />
       </Section>
-      <Countdown to={session.startsAt} />
+      <Countdown to={session.startsAt}>
+        <Row>
+          <SessionStatus session={session} />
+        </Row>
+      </Countdown>
       <JoinWhenOpen session={session} />
     </Card>
   );
