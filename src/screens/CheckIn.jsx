@@ -9,9 +9,9 @@ import CheckInFields from '../components/wellbeing/CheckInFields.jsx';
 import DeleteRecord from '../components/wellbeing/DeleteRecord.jsx';
 import PrivateNote from '../components/wellbeing/PrivateNote.jsx';
 import WrongAddress from '../components/wellbeing/WrongAddress.jsx';
-import { useCheckInForm } from '../hooks/useCheckInForm.js';
+import { useCheckInForm } from '../hooks/wellbeing/useCheckInForm.js';
 import { capitalize, useFormat, useToday } from '../hooks/useFormat.js';
-import { useMood } from '../hooks/useMood.js';
+import { useMood } from '../hooks/wellbeing/useMood.js';
 import { useGoBack } from '../hooks/useRoutes.js';
 
 const Editor = ({ mood, date, ...header }) => {

@@ -11,7 +11,7 @@ import ActionFailure from '../components/layout/ActionFailure.jsx';
 import Loaded from '../components/layout/Loaded.jsx';
 import Screen from '../components/layout/Screen.jsx';
 import { useForm } from '../hooks/useForm.js';
-import { useRetryKey } from '../hooks/useRetryKey.js';
+import { useRetryKey } from '../hooks/sessions/useRetryKey.js';
 import { useOpenTab } from '../hooks/useRoutes.js';
 import { showToast } from '../store/toast.js';
 

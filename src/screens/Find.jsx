@@ -8,7 +8,7 @@ import SpecialtySuggestion from '../components/find/SpecialtySuggestion.jsx';
 import List from '../components/layout/List.jsx';
 import Screen from '../components/layout/Screen.jsx';
 import { Button, Placeholder, SearchBox, Skeleton, Text } from '../components/ui/index.js';
-import { useFindFilters } from '../hooks/useFindFilters.js';
+import { useFindFilters } from '../hooks/psychologists/useFindFilters.js';
 import { useFormat } from '../hooks/useFormat.js';
 import { useWideWindow } from '../hooks/useWideWindow.js';
 

@@ -5,7 +5,7 @@ import Screen from '../components/layout/Screen.jsx';
 import NoticeCard from '../components/notifications/NoticeCard.jsx';
 import { IconButton, Placeholder } from '../components/ui/index.js';
 import { useToday } from '../hooks/useFormat.js';
-import { useNewNotices } from '../hooks/useNewNotices.js';
+import { useNewNotices } from '../hooks/notifications/useNewNotices.js';
 
 const Inbox = ({ navigation }) => {
   const { t } = useTranslation();

@@ -7,7 +7,7 @@ import { topicOptions } from '../components/content/options.js';
 import List from '../components/layout/List.jsx';
 import Screen from '../components/layout/Screen.jsx';
 import { IconButton, Placeholder, SearchBox, Segments } from '../components/ui/index.js';
-import { useContentFilters } from '../hooks/useContentFilters.js';
+import { useContentFilters } from '../hooks/content/useContentFilters.js';
 import { useWideWindow } from '../hooks/useWideWindow.js';
 
 const Library = ({ navigation }) => {

@@ -8,7 +8,7 @@ import Screen from '../components/layout/Screen.jsx';
 import { Button, Card, Icon, Placeholder } from '../components/ui/index.js';
 import EntrySummary from '../components/wellbeing/EntrySummary.jsx';
 import { capitalize, useFormat, useToday } from '../hooks/useFormat.js';
-import { useMood } from '../hooks/useMood.js';
+import { useMood } from '../hooks/wellbeing/useMood.js';
 
 /** Every check-in as text, which is also the chart's equivalent for a screen reader. */
 const MoodDiary = ({ navigation }) => {

@@ -8,7 +8,7 @@ import Loaded from '../components/layout/Loaded.jsx';
 import Screen from '../components/layout/Screen.jsx';
 import SessionHeading from '../components/sessions/SessionHeading.jsx';
 import { Card, Text } from '../components/ui/index.js';
-import { useRetryKey } from '../hooks/useRetryKey.js';
+import { useRetryKey } from '../hooks/sessions/useRetryKey.js';
 import { useOpenTab } from '../hooks/useRoutes.js';
 import { showToast } from '../store/toast.js';
 

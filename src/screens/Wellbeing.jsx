@@ -11,7 +11,7 @@ import { Menu, MenuRow, Section } from '../components/ui/index.js';
 import PrivateNote from '../components/wellbeing/PrivateNote.jsx';
 import RefusedEdits from '../components/wellbeing/RefusedEdits.jsx';
 import TodayCheckIn from '../components/wellbeing/TodayCheckIn.jsx';
-import { useMood } from '../hooks/useMood.js';
+import { useMood } from '../hooks/wellbeing/useMood.js';
 
 const MoreSupport = () => {
   const { t } = useTranslation();

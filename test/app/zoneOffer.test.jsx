@@ -2,7 +2,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { act, renderHook, waitFor } from '@testing-library/react-native';
 import { createFixedAccounts, FIXED_USER } from '../../dev/standIns/fixedAccounts.js';
 import { queryClient } from '../../src/api/queryClient.js';
-import { useZoneOffer } from '../../src/hooks/useZoneOffer.js';
+import { useZoneOffer } from '../../src/hooks/accounts/useZoneOffer.js';
 import { installPorts } from '../../src/ports/index.js';
 import { beginSignIn, unloadSignIn } from '../../src/store/account.js';
 import { createDevice } from './support/device.js';

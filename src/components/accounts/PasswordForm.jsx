@@ -2,7 +2,7 @@ import { passwordSignInSchema } from '@alento/domain/schemas/credentials.js';
 import { useNavigation } from '@react-navigation/native';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSignInForm } from '../../hooks/useSignInForm.js';
+import { useSignInForm } from '../../hooks/accounts/useSignInForm.js';
 import { carried, useTypedAddress } from '../../store/typedAddress.js';
 import SubmitButton from '../forms/SubmitButton.jsx';
 import TextField from '../forms/TextField.jsx';

@@ -1,5 +1,5 @@
 import { lazy, Suspense } from 'react';
-import { useZoneOffer } from '../../hooks/useZoneOffer.js';
+import { useZoneOffer } from '../../hooks/accounts/useZoneOffer.js';
 
 const ZoneOfferCard = lazy(() => import('./ZoneOfferCard.jsx'));
 

@@ -5,8 +5,8 @@ import {
 } from '@alento/domain/schemas/applications.js';
 import { useTranslation } from 'react-i18next';
 import { serverAddress } from '../../api/transport.js';
-import { useApplicationForm } from '../../hooks/useApplicationForm.js';
-import { useProfileOptions } from '../../hooks/useProfileOptions.js';
+import { useApplicationForm } from '../../hooks/psychologists/useApplicationForm.js';
+import { useProfileOptions } from '../../hooks/psychologists/useProfileOptions.js';
 import { ports } from '../../ports/index.js';
 import ChipsField from '../forms/ChipsField.jsx';
 import DiscardGuard from '../forms/DiscardGuard.jsx';

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, StatusBar, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { useCall } from '../../hooks/useCall.js';
+import { useCall } from '../../hooks/call/useCall.js';
 import { useWideWindow } from '../../hooks/useWideWindow.js';
 import { space, themedStyles } from '../../theme/index.js';
 import { Sheet } from '../ui/index.js';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useSoundLevel } from '../../hooks/useDevices.js';
+import { useSoundLevel } from '../../hooks/call/useDevices.js';
 import { radius, themedStyles } from '../../theme/index.js';
 
 const BAR_HEIGHTS = [8, 12, 16, 20, 24];

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useHighlights } from '../../api/services/content.js';
-import { useRecentConcerns } from '../../hooks/useRecentConcerns.js';
+import { useRecentConcerns } from '../../hooks/wellbeing/useRecentConcerns.js';
 import { space } from '../../theme/index.js';
 import { Button, Card, Row, Section, Stack, Text } from '../ui/index.js';
 import Cover from './Cover.jsx';

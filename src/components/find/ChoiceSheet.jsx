@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useProfileOptions } from '../../hooks/useProfileOptions.js';
+import { useProfileOptions } from '../../hooks/psychologists/useProfileOptions.js';
 import ChipsField from '../forms/ChipsField.jsx';
 import { Button, Sheet, Text } from '../ui/index.js';
 

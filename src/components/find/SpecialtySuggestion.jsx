@@ -1,6 +1,6 @@
 import { foldText } from '@alento/domain/text.js';
 import { useTranslation } from 'react-i18next';
-import { useProfileOptions } from '../../hooks/useProfileOptions.js';
+import { useProfileOptions } from '../../hooks/psychologists/useProfileOptions.js';
 import { Button } from '../ui/index.js';
 
 const FEWEST_LETTERS = 3;

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useLockOut } from '../../hooks/useLockOut.js';
+import { useLockOut } from '../../hooks/accounts/useLockOut.js';
 import ActionFailure from '../layout/ActionFailure.jsx';
 import { Button, Placeholder } from '../ui/index.js';
 

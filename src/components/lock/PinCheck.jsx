@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { describeError } from '../../api/errors.js';
-import { useLockOut } from '../../hooks/useLockOut.js';
+import { useLockOut } from '../../hooks/accounts/useLockOut.js';
 import { tryPin } from '../../store/pin.js';
 import PinPad from './PinPad.jsx';
 

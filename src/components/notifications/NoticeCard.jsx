@@ -2,8 +2,8 @@ import { localDate } from '@alento/domain/time.js';
 import { useTranslation } from 'react-i18next';
 import { kindOf } from '../../config/noticeKinds.js';
 import { useFormat } from '../../hooks/useFormat.js';
-import { useNoticeWords } from '../../hooks/useNoticeWords.js';
-import { targetOf, useOpenNotice } from '../../hooks/useOpenNotice.js';
+import { useNoticeWords } from '../../hooks/notifications/useNoticeWords.js';
+import { targetOf, useOpenNotice } from '../../hooks/notifications/useOpenNotice.js';
 import { space, themedStyles } from '../../theme/index.js';
 import { Card, IconDisc, Row, Stack, Text } from '../ui/index.js';
 

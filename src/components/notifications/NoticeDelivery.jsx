@@ -1,5 +1,9 @@
 import { useDeviceToken } from '../../api/services/push.js';
-import { useLiveNotices, useLocalReminders, useNoAlerts } from '../../hooks/useNoticeDelivery.js';
+import {
+  useLiveNotices,
+  useLocalReminders,
+  useNoAlerts,
+} from '../../hooks/notifications/useNoticeDelivery.js';
 import { useUser } from '../../store/account.js';
 
 const Listening = () => {

@@ -1,7 +1,7 @@
 import { isUpcoming } from '@alento/domain/policy.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useByClock } from '../../hooks/useNow.js';
-import { useOtherPerson } from '../../hooks/useOtherPerson.js';
+import { useOtherPerson } from '../../hooks/sessions/useOtherPerson.js';
 import { radius, space, themedStyles } from '../../theme/index.js';
 import JoinButton from '../call/JoinButton.jsx';
 import CancelButton from '../sessions/CancelButton.jsx';

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useFormat, useToday } from '../../hooks/useFormat.js';
-import { useOtherPerson } from '../../hooks/useOtherPerson.js';
+import { useOtherPerson } from '../../hooks/sessions/useOtherPerson.js';
 import { radius, space, themedStyles } from '../../theme/index.js';
 import { Card, Row, Stack, Tappable, Text } from '../ui/index.js';
 

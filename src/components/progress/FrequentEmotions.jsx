@@ -1,7 +1,7 @@
 import { countTags } from '@alento/domain/mood.js';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useEmotionName } from '../../hooks/useEmotionName.js';
+import { useEmotionName } from '../../hooks/wellbeing/useEmotionName.js';
 import { radius, themedStyles } from '../../theme/index.js';
 import { Card, Row, Stack, Text } from '../ui/index.js';
 

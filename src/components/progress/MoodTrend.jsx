@@ -1,7 +1,7 @@
 import { averageScore } from '@alento/domain/mood.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSessionDays } from '../../hooks/useSessionDays.js';
+import { useSessionDays } from '../../hooks/wellbeing/useSessionDays.js';
 import { Card, Icon, Row, Stack, Text } from '../ui/index.js';
 import MoodChart from './MoodChart.jsx';
 import SelectedDay from './SelectedDay.jsx';

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useSeriesRhythm } from '../../hooks/useSeriesRhythm.js';
+import { useSeriesRhythm } from '../../hooks/sessions/useSeriesRhythm.js';
 import { Callout, Text } from '../ui/index.js';
 
 /** Warns a psychologist of the series that an unsaved change would end. */

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDecideSeries } from '../../api/services/series.js';
-import { useSeriesRhythm } from '../../hooks/useSeriesRhythm.js';
+import { useSeriesRhythm } from '../../hooks/sessions/useSeriesRhythm.js';
 import { useUser } from '../../store/account.js';
 import { showToast } from '../../store/toast.js';
 import ActionFailure from '../layout/ActionFailure.jsx';

@@ -1,5 +1,5 @@
 import { capitalize, useFormat } from '../../hooks/useFormat.js';
-import { useOtherPerson } from '../../hooks/useOtherPerson.js';
+import { useOtherPerson } from '../../hooks/sessions/useOtherPerson.js';
 import { Avatar, Row, Stack, Text } from '../ui/index.js';
 
 /** With whom and when. */

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useOtherPerson } from '../../hooks/useOtherPerson.js';
+import { useOtherPerson } from '../../hooks/sessions/useOtherPerson.js';
 import { useUser } from '../../store/account.js';
 import { Callout } from '../ui/index.js';
 

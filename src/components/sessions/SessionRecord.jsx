@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useOtherPerson } from '../../hooks/useOtherPerson.js';
+import { useOtherPerson } from '../../hooks/sessions/useOtherPerson.js';
 import { Avatar, Card, Fact, Row, Stack, Text } from '../ui/index.js';
 import DetailsLink from './DetailsLink.jsx';
 import SessionFacts from './SessionFacts.jsx';

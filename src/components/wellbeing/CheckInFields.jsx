@@ -1,7 +1,7 @@
 import { EMOTIONS } from '@alento/domain/mood.js';
 import { MAX_MOOD_NOTE_LENGTH } from '@alento/domain/schemas/mood.js';
 import { useTranslation } from 'react-i18next';
-import { useEmotionName } from '../../hooks/useEmotionName.js';
+import { useEmotionName } from '../../hooks/wellbeing/useEmotionName.js';
 import ChipsField from '../forms/ChipsField.jsx';
 import TextField from '../forms/TextField.jsx';
 import { Text } from '../ui/index.js';

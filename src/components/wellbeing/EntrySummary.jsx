@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useEmotionName } from '../../hooks/useEmotionName.js';
+import { useEmotionName } from '../../hooks/wellbeing/useEmotionName.js';
 import { Row, Stack, Tag, Text } from '../ui/index.js';
 import MoodFace from './MoodFace.jsx';
 

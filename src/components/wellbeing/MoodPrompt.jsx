@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { showError } from '../../api/errors.js';
 import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { useToday } from '../../hooks/useFormat.js';
-import { useMood, useSavedMessage } from '../../hooks/useMood.js';
+import { useMood, useSavedMessage } from '../../hooks/wellbeing/useMood.js';
 import { Button, Card, Stack, Text } from '../ui/index.js';
 import FacePicker from './FacePicker.jsx';
 

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useCheckInForm } from '../../hooks/useCheckInForm.js';
+import { useCheckInForm } from '../../hooks/wellbeing/useCheckInForm.js';
 import { useToday } from '../../hooks/useFormat.js';
 import SubmitButton from '../forms/SubmitButton.jsx';
 import { Button, Card, Row, Section, Skeleton, Stack, Text } from '../ui/index.js';

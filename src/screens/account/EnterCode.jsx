@@ -9,7 +9,7 @@ import SendCodeButton from '../../components/accounts/SendCodeButton.jsx';
 import SubmitButton from '../../components/forms/SubmitButton.jsx';
 import Screen from '../../components/layout/Screen.jsx';
 import { Card, Stack, Text } from '../../components/ui/index.js';
-import { useSignInForm } from '../../hooks/useSignInForm.js';
+import { useSignInForm } from '../../hooks/accounts/useSignInForm.js';
 import { useTypedAddress } from '../../store/typedAddress.js';
 
 /** With the purpose 'sign-in' the code is enough; 'create' and 'reset' also set a password. */

@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import DeviceSetup from '../../components/call/DeviceSetup.jsx';
 import { Button, Callout } from '../../components/ui/index.js';
-import { useDevices } from '../../hooks/useDevices.js';
+import { useDevices } from '../../hooks/call/useDevices.js';
 import { useGoBack } from '../../hooks/useRoutes.js';
 
 const DeviceCheck = () => {

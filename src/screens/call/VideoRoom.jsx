@@ -8,7 +8,7 @@ import Room from '../../components/call/Room.jsx';
 import LoadFailure from '../../components/layout/LoadFailure.jsx';
 import Screen from '../../components/layout/Screen.jsx';
 import { Skeleton } from '../../components/ui/index.js';
-import { useDevices } from '../../hooks/useDevices.js';
+import { useDevices } from '../../hooks/call/useDevices.js';
 import { useCurtain } from '../../store/curtain.js';
 import { ColorScheme } from '../../theme/index.js';
 

@@ -8,7 +8,7 @@ import AgendaControls from '../../components/practice/AgendaControls.jsx';
 import AgendaDays from '../../components/practice/AgendaDays.jsx';
 import HoursInvite from '../../components/practice/HoursInvite.jsx';
 import SeriesList from '../../components/series/SeriesList.jsx';
-import { useAgendaPeriod } from '../../hooks/useAgendaPeriod.js';
+import { useAgendaPeriod } from '../../hooks/sessions/useAgendaPeriod.js';
 import { useWideWindow } from '../../hooks/useWideWindow.js';
 
 const Agenda = () => {

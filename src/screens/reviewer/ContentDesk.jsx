@@ -8,7 +8,7 @@ import StatusTags from '../../components/contentDesk/StatusTags.jsx';
 import List from '../../components/layout/List.jsx';
 import Screen from '../../components/layout/Screen.jsx';
 import { Button, Placeholder, SearchBox, Segments } from '../../components/ui/index.js';
-import { useContentFilters } from '../../hooks/useContentFilters.js';
+import { useContentFilters } from '../../hooks/content/useContentFilters.js';
 import { useWideWindow } from '../../hooks/useWideWindow.js';
 
 const ContentDesk = ({ navigation }) => {

@@ -8,7 +8,7 @@ import DiscardGuard from '../../components/forms/DiscardGuard.jsx';
 import Loaded from '../../components/layout/Loaded.jsx';
 import Screen from '../../components/layout/Screen.jsx';
 import { Callout, Row } from '../../components/ui/index.js';
-import { useContentEditor } from '../../hooks/useContentEditor.js';
+import { useContentEditor } from '../../hooks/content/useContentEditor.js';
 
 const Editor = ({ opened }) => {
   const { t } = useTranslation();

@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { useSignIn } from '../api/services/signIn.js';
-import { useForm } from './useForm.js';
+import { useSignIn } from '../../api/services/signIn.js';
+import { useForm } from '../useForm.js';
 
 /** A form that signs in. When the account has a second step, `secondStep` is its sheet's props. */
 export const useSignInForm = (method, options) => {

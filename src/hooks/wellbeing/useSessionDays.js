@@ -1,7 +1,7 @@
 import { localDate } from '@alento/domain/time.js';
 import { useEffect } from 'react';
-import { useSessions } from '../api/services/appointments.js';
-import { useFormat } from './useFormat.js';
+import { useSessions } from '../../api/services/appointments.js';
+import { useFormat } from '../useFormat.js';
 
 /** The dates, from `firstDate` on, on which the client had a session. */
 export const useSessionDays = firstDate => {

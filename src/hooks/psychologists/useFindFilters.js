@@ -1,7 +1,7 @@
 import { SPECIALTIES } from '@alento/domain/vocabulary.js';
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { useSearchText } from './useSearchText.js';
+import { useSearchText } from '../useSearchText.js';
 
 const onlySpecialty = specialty => ({
   specialty: SPECIALTIES.includes(specialty) ? [specialty] : [],

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { useMarkRead } from '../api/services/notices.js';
+import { useMarkRead } from '../../api/services/notices.js';
 
 /** Marks the notices on screen as read. Gives `isNew(notice)`, which holds for the whole visit. */
 export const useNewNotices = notices => {

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useUser } from '../store/account.js';
+import { useUser } from '../../store/account.js';
 
 /** Who the user meets in a session: `{ name, photoUrl, erased }`. */
 export const useOtherPerson = session => {

@@ -1,6 +1,6 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { capitalize, useFormat } from './useFormat.js';
+import { capitalize, useFormat } from '../useFormat.js';
 
 /** Gives `wordsOf(notice)`: its `{ title, body }` in the reader's language and zone. */
 export const useNoticeWords = () => {

@@ -1,7 +1,7 @@
 import { addDays, datesFromTo } from '@alento/domain/time.js';
 import { useState } from 'react';
-import { useAgendaWeek } from '../api/services/agenda.js';
-import { useFormat, useToday } from './useFormat.js';
+import { useAgendaWeek } from '../../api/services/agenda.js';
+import { useFormat, useToday } from '../useFormat.js';
 
 /** The day or week on show. A week runs from today's weekday, so that it always looks ahead. */
 export const useAgendaPeriod = () => {

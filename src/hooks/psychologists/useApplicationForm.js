@@ -4,10 +4,10 @@ import {
   laterApplicationFormSchema,
 } from '@alento/domain/schemas/applications.js';
 import { useTranslation } from 'react-i18next';
-import { useSubmitApplication } from '../api/services/applications.js';
-import { showToast } from '../store/toast.js';
-import { useForm } from './useForm.js';
-import { useGoBack } from './useRoutes.js';
+import { useSubmitApplication } from '../../api/services/applications.js';
+import { showToast } from '../../store/toast.js';
+import { useForm } from '../useForm.js';
+import { useGoBack } from '../useRoutes.js';
 
 const BLANK = {
   registrationNumber: '',

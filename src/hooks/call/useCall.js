@@ -2,13 +2,13 @@ import { toMs } from '@alento/domain/time.js';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { reportStorageFailure } from '../api/offlineCache.js';
-import { refresh } from '../api/queryClient.js';
-import { createCall } from '../call/call.js';
-import { ports } from '../ports/index.js';
-import { useCurtain } from '../store/curtain.js';
-import { forgetOpenCall, rememberOpenCall } from '../store/openCall.js';
-import { useByClock } from './useNow.js';
+import { reportStorageFailure } from '../../api/offlineCache.js';
+import { refresh } from '../../api/queryClient.js';
+import { createCall } from '../../call/call.js';
+import { ports } from '../../ports/index.js';
+import { useCurtain } from '../../store/curtain.js';
+import { forgetOpenCall, rememberOpenCall } from '../../store/openCall.js';
+import { useByClock } from '../useNow.js';
 
 // netinfo also reports at once on subscribing, and on every change of signal strength.
 const onNetworkChange = listener => {

@@ -3,9 +3,9 @@ import { draftSchema } from '@alento/domain/schemas/contentRequests.js';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
-import { useCreateDraft, useEditItem, usePublishItem } from '../api/services/contentDesk.js';
-import { showToast } from '../store/toast.js';
-import { useForm } from './useForm.js';
+import { useCreateDraft, useEditItem, usePublishItem } from '../../api/services/contentDesk.js';
+import { showToast } from '../../store/toast.js';
+import { useForm } from '../useForm.js';
 import { useVideoUpload } from './useVideoUpload.js';
 
 const editorSchema = draftSchema.extend({

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
-import { createDevices } from '../call/devices.js';
-import { ports } from '../ports/index.js';
-import { useCurtain } from '../store/curtain.js';
+import { createDevices } from '../../call/devices.js';
+import { ports } from '../../ports/index.js';
+import { useCurtain } from '../../store/curtain.js';
 
 /** The camera and microphone, open while `wanted` and never behind the app's lock. */
 export const useDevices = ({ wanted, switches }) => {

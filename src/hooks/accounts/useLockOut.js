@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { useSignOut } from '../api/services/signOut.js';
-import { showToast } from '../store/toast.js';
+import { useSignOut } from '../../api/services/signOut.js';
+import { showToast } from '../../store/toast.js';
 
 /** Signs out whoever could not give the PIN. It may not be the owner, so unsent entries are kept. */
 export const useLockOut = () => {

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useSearchText } from './useSearchText.js';
+import { useSearchText } from '../useSearchText.js';
 
 /** `values` is what to ask the server for. Spread `search` and `choice(name)` onto their controls. */
 export const useContentFilters = () => {

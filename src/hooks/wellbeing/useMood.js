@@ -3,12 +3,12 @@ import { toIso, toMs } from '@alento/domain/time.js';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as uuid } from 'uuid';
-import { ApiError } from '../api/errors.js';
-import { sendUnsentMood, useSavedMood } from '../api/services/mood.js';
-import { now } from '../store/clock.js';
-import { useOffline } from '../store/connection.js';
-import { queueMoodEdit, useUnsentMood } from '../store/unsentMood.js';
-import { useFormat } from './useFormat.js';
+import { ApiError } from '../../api/errors.js';
+import { sendUnsentMood, useSavedMood } from '../../api/services/mood.js';
+import { now } from '../../store/clock.js';
+import { useOffline } from '../../store/connection.js';
+import { queueMoodEdit, useUnsentMood } from '../../store/unsentMood.js';
+import { useFormat } from '../useFormat.js';
 
 /**
  * The client's mood: what the server holds, under the edits that it does not have yet, which are

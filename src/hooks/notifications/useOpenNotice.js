@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
-import { kindOf } from '../config/noticeKinds.js';
-import { useOpenTab } from './useRoutes.js';
+import { kindOf } from '../../config/noticeKinds.js';
+import { useOpenTab } from '../useRoutes.js';
 
 /** All that is needed to open a notice, as the text-only data that a system notification holds. */
 export const targetOf = ({ kind, appointmentId, psychologistId }) => ({

@@ -1,6 +1,6 @@
 import { checkInSchema } from '@alento/domain/schemas/mood.js';
-import { showToast } from '../store/toast.js';
-import { useForm } from './useForm.js';
+import { showToast } from '../../store/toast.js';
+import { useForm } from '../useForm.js';
 import { useSavedMessage } from './useMood.js';
 
 /** The form for a check-in, filled in from `entry` if there is one. */

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useFormat } from './useFormat.js';
+import { useFormat } from '../useFormat.js';
 
 /** Gives a function that words a series as "Every week: Thursday at 10:00". */
 export const useSeriesRhythm = () => {

@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
-import { ApiError } from '../api/errors.js';
-import { useUploadVideo } from '../api/services/contentDesk.js';
+import { ApiError } from '../../api/errors.js';
+import { useUploadVideo } from '../../api/services/contentDesk.js';
 
 /** `progress` runs from 0 to 1, and is null while nothing is being sent. Leaving stops the upload. */
 export const useVideoUpload = () => {

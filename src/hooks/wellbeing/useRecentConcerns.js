@@ -1,7 +1,7 @@
 import { recentConcerns } from '@alento/domain/concerns.js';
 import { useMemo } from 'react';
-import { useResults } from '../api/services/assessments.js';
-import { useToday } from './useFormat.js';
+import { useResults } from '../../api/services/assessments.js';
+import { useToday } from '../useFormat.js';
 import { useMood } from './useMood.js';
 
 /** Topic ids, the most relevant first, worked out on the device from mood tags and results. */
