@@ -20,7 +20,7 @@ const giveUp = advice => error => {
 const settings = settingsOrExit(process.env);
 const log = createLog('info');
 const services = await openServices({ settings, log }).catch(
-  giveUp('Check that PostgreSQL is running, and that the user in DATABASE_URL owns the database.'),
+  giveUp('Check that PostgreSQL is running, DATABASE_URL is right and its user owns the database.'),
 );
 await prepareFeatures(services).catch(giveUp('Check that MEDIA_DIR can be written to.'));
 const server = await listen(
