@@ -4,10 +4,10 @@ import { invalidInput, notFound } from '../http/errors.js';
 import { announceCancellations } from '../notifications/announce.js';
 import { closeRoom } from '../rooms/closeRoom.js';
 import { countOwnSessions, markCancelled } from './queries.js';
-import { ownSession, readSession, readSessionsById } from './readSessions.js';
+import { ownSession, presentSession, readSessionsById } from './readSessions.js';
 import { breaks, notBooked } from './refusals.js';
 
-/** Cancels under the calendar's lock, with no question asked. Gives how many were still booked. */
+/** Cancels under the calendar's lock, with no question asked. Gives those that were booked. */
 export const callOff = async (services, tx, ids, { by, reason }) => {
   const now = services.clock.now();
   const sealedReason = services.sealer.seal(reason);
@@ -16,7 +16,7 @@ export const callOff = async (services, tx, ids, { by, reason }) => {
   for (const session of sessions) {
     if (now >= joinOpensAt(session)) await closeRoom(services, tx, session.id);
   }
-  return sessions.length;
+  return sessions;
 };
 
 export const cancelSession = async (services, user, id, { reason }) => {
@@ -26,12 +26,13 @@ export const cancelSession = async (services, user, id, { reason }) => {
   if (user.role === 'client' && isPastChangeDeadline(session, services.clock.now()))
     throw breaks('too_late');
 
-  await services.db.transaction(tx =>
-    changeCalendar(services, tx, session.psychologistId, async () => {
-      if (!(await callOff(services, tx, [id], { by: user.role, reason }))) throw notBooked();
-    }),
+  const [cancelled] = await services.db.transaction(tx =>
+    changeCalendar(services, tx, session.psychologistId, () =>
+      callOff(services, tx, [id], { by: user.role, reason }),
+    ),
   );
-  return readSession(services, user, id);
+  if (!cancelled) throw notBooked();
+  return presentSession(services, cancelled);
 };
 
 /** One reason for several sessions. One that its client cancelled meanwhile stays as it is. */

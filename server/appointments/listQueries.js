@@ -1,8 +1,9 @@
 import sql, { empty } from 'sql-template-tag';
 import { belongsTo } from './sides.js';
 
-/** `sessions` is a query for rows of appointments; this adds what the API shows with each. */
-const withPeople = sessions => sql`
+/** `sessions` is a statement that gives rows of appointments; this adds what the API shows. */
+export const withPeople = sessions => sql`
+  WITH session AS (${sessions})
   SELECT session.id, client_id, psychologist_id, starts_at, ends_at, session.status,
     sealed_client_note, sealed_cancel_reason, rescheduled_from_id, series_id, session.price_cents,
     currency, client_joined_at, psychologist_joined_at, absence_announced_at, session.created_at,
@@ -11,7 +12,7 @@ const withPeople = sessions => sql`
     CASE WHEN session.status = 'cancelled_client'
       THEN (SELECT id FROM appointments WHERE rescheduled_from_id = session.id)
     END AS rescheduled_to_id
-  FROM (${sessions}) session LEFT JOIN psychologists ON user_id = psychologist_id`;
+  FROM session LEFT JOIN psychologists ON user_id = psychologist_id`;
 
 export const findOwnSession = (db, user, id) =>
   db.one(withPeople(sql`SELECT * FROM appointments WHERE id = ${id} AND ${belongsTo(user)}`));

@@ -1,7 +1,6 @@
 import sql from 'sql-template-tag';
+import { withPeople } from './listQueries.js';
 import { belongsTo } from './sides.js';
-
-const sessionColumns = sql`id, client_id, psychologist_id, starts_at, ends_at, status, rescheduled_from_id, series_id`;
 
 /** Serialises one client's bookings, without which the limit of three would not hold. */
 export const lockClient = (tx, clientId) =>
@@ -10,30 +9,34 @@ export const lockClient = (tx, clientId) =>
   );
 
 export const listBookedSessions = (db, user) =>
-  db.many(
-    sql`SELECT ${sessionColumns} FROM appointments WHERE ${belongsTo(user)} AND status = 'booked'`,
-  );
+  db.many(sql`
+    SELECT id, psychologist_id, starts_at, ends_at, status FROM appointments
+    WHERE ${belongsTo(user)} AND status = 'booked'`);
 
 export const countOwnSessions = (db, user, ids) =>
   db.run(sql`SELECT FROM appointments WHERE id = ANY (${ids}) AND ${belongsTo(user)}`);
 
 export const insertSession = (tx, session, now) =>
-  tx.one(sql`
+  tx.one(
+    withPeople(sql`
     INSERT INTO appointments (client_id, psychologist_id, starts_at, ends_at, sealed_client_note,
       rescheduled_from_id, series_id, idempotency_key, price_cents, currency, created_at, updated_at)
     VALUES (${session.clientId}, ${session.psychologistId}, ${new Date(session.startsAt)},
       ${new Date(session.endsAt)}, ${session.sealedClientNote}, ${session.rescheduledFromId},
       ${session.seriesId}, ${session.idempotencyKey}, ${session.priceCents}, ${session.currency},
       ${now}, ${now})
-    RETURNING ${sessionColumns}`);
+    RETURNING *`),
+  );
 
 /** Gives those of the sessions that were still booked. */
 export const markCancelled = (tx, ids, { by, sealedReason, now }) =>
-  tx.many(sql`
+  tx.many(
+    withPeople(sql`
     UPDATE appointments
     SET status = ${`cancelled_${by}`}, sealed_cancel_reason = ${sealedReason}, updated_at = ${now}
     WHERE id = ANY (${ids}) AND status = 'booked'
-    RETURNING ${sessionColumns}`);
+    RETURNING *`),
+  );
 
 export const markAbsenceAnnounced = (tx, id, now) =>
   tx.run(sql`

@@ -21,7 +21,7 @@ export const lockDevice = (tx, id) =>
   tx.one(sql`SELECT id AS device_id, account_id FROM devices WHERE id = ${id} FOR UPDATE`);
 
 export const markDeviceSeen = (db, id, generation) =>
-  db.run(sql`
+  db.send(sql`
     UPDATE devices SET used_generation = ${generation}, last_seen_at = now() WHERE id = ${id}`);
 
 export const deleteDevice = (db, accountId, id) =>
@@ -34,7 +34,7 @@ export const deleteDevices = (db, accountId, exceptId) =>
     RETURNING id`);
 
 export const insertTokens = (db, deviceId, { accessDigest, refreshDigest, generation }) =>
-  db.run(sql`
+  db.send(sql`
     WITH access AS (
       INSERT INTO access_tokens (digest, device_id, expires_at)
       VALUES (${accessDigest}, ${deviceId}, now() + ${ACCESS_LIFE})

@@ -32,7 +32,7 @@ export const deleteAuthenticator = (db, accountId) =>
   db.run(sql`DELETE FROM authenticators WHERE account_id = ${accountId} AND confirmed`);
 
 export const replaceRecoveryCodes = (db, accountId, digests) =>
-  db.run(sql`
+  db.send(sql`
     WITH earlier AS (DELETE FROM recovery_codes WHERE account_id = ${accountId})
     INSERT INTO recovery_codes (account_id, digest) SELECT ${accountId}, unnest(${digests}::bytea[])`);
 

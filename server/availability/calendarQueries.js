@@ -63,14 +63,14 @@ export const loadCalendarFor = (db, { clientId, psychologistId }, now) =>
  * sees the database as it was before the wait.
  */
 export const lockCalendar = (tx, psychologistId) =>
-  tx.run(sql`SELECT FROM psychologists WHERE user_id = ${psychologistId} FOR NO KEY UPDATE`);
+  tx.send(sql`SELECT FROM psychologists WHERE user_id = ${psychologistId} FOR NO KEY UPDATE`);
 
 export const lockCalendars = (tx, psychologistIds) =>
-  tx.run(sql`
+  tx.send(sql`
     SELECT FROM psychologists WHERE user_id = ANY (${psychologistIds}) ORDER BY user_id FOR NO KEY UPDATE`);
 
 export const storeNextFree = (tx, slots) =>
-  tx.run(sql`
+  tx.send(sql`
     UPDATE psychologists SET next_free_at = slot.starts_at, next_free_stale_at = slot.stale_at
     FROM unnest(
       ${slots.map(slot => slot.psychologistId)}::uuid[],

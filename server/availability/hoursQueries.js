@@ -4,13 +4,13 @@ export const replaceHours = async (
   tx,
   { psychologistId, sessionMinutes, acceptingNewClients, blocks, blockedDates, timeOff },
 ) => {
-  await tx.run(sql`
+  await tx.send(sql`
     WITH blocks AS (DELETE FROM availability_blocks WHERE psychologist_id = ${psychologistId}),
       dates AS (DELETE FROM blocked_dates WHERE psychologist_id = ${psychologistId}),
       breaks AS (DELETE FROM time_off WHERE psychologist_id = ${psychologistId})
     UPDATE psychologists SET session_minutes = ${sessionMinutes}, accepting_new_clients = ${acceptingNewClients}
     WHERE user_id = ${psychologistId}`);
-  await tx.run(sql`
+  await tx.send(sql`
     WITH blocks AS (
       INSERT INTO availability_blocks (psychologist_id, weekday, start_time, end_time)
       SELECT ${psychologistId}, * FROM json_to_recordset(${JSON.stringify(blocks)})

@@ -7,7 +7,7 @@ export const addToWaitlist = (db, { clientId, psychologistId }) =>
     ON CONFLICT DO NOTHING`);
 
 export const removeFromWaitlist = (db, { clientId, psychologistId }) =>
-  db.run(
+  db.send(
     sql`DELETE FROM waitlist WHERE psychologist_id = ${psychologistId} AND client_id = ${clientId}`,
   );
 

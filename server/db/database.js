@@ -47,10 +47,39 @@ const queriesOn = connection => {
   };
 };
 
+/**
+ * Hands `work` the usual methods and `send`, which is for a statement whose answer is not needed.
+ * It runs in its turn, but nobody waits for it: if it fails, so does the transaction.
+ */
+const transact = async (pool, work) => {
+  const connection = await pool.connect();
+  const queries = queriesOn(connection);
+  const outcomes = [];
+  const follow = answer => void outcomes.push(answer.catch(error => error));
+  const firstFailure = async () =>
+    (await Promise.all(outcomes)).find(outcome => outcome instanceof Error);
+
+  let brokenBy;
+  try {
+    follow(connection.query('BEGIN'));
+    const result = await work({ ...queries, send: query => follow(queries.run(query)) });
+    follow(connection.query('COMMIT'));
+    const failure = await firstFailure();
+    if (failure) throw failure;
+    return result;
+  } catch (error) {
+    await connection.query('ROLLBACK').catch(failure => (brokenBy = failure));
+    throw (await firstFailure()) ?? error;
+  } finally {
+    connection.release(brokenBy);
+  }
+};
+
 export const openDatabase = (connectionString, log) => {
   const pool = new pg.Pool({
     connectionString,
     max: 10,
+    pipeline: true,
     connectionTimeoutMillis: 10_000,
     statement_timeout: 15_000,
     idle_in_transaction_session_timeout: 30_000,
@@ -64,21 +93,12 @@ export const openDatabase = (connectionString, log) => {
   pool.on('connect', connection => connection.on('error', reportLoss));
   pool.on('error', reportLoss);
 
-  const transaction = async work => {
-    const connection = await pool.connect();
-    let brokenBy;
-    try {
-      await connection.query('BEGIN');
-      const result = await work(queriesOn(connection));
-      await connection.query('COMMIT');
-      return result;
-    } catch (error) {
-      await connection.query('ROLLBACK').catch(failure => (brokenBy = failure));
-      throw error;
-    } finally {
-      connection.release(brokenBy);
-    }
+  const queries = queriesOn(pool);
+  return {
+    ...queries,
+    send: queries.run,
+    transaction: work => transact(pool, work),
+    pool,
+    close: () => pool.end(),
   };
-
-  return { ...queriesOn(pool), transaction, pool, close: () => pool.end() };
 };

@@ -66,7 +66,7 @@ export const openBus = async ({ db, sealer, settings, log }) => {
   return {
     /** Given a transaction, the message leaves when it commits. */
     publish: async (queries, topic, message) => {
-      await queries.run(
+      await queries.send(
         sql`SELECT pg_notify('alento', ${await envelopeFor(queries, topic, message)})`,
       );
     },

@@ -6,7 +6,7 @@ import sql from 'sql-template-tag';
  * `userId` labels the job, so that erasure can find it.
  */
 export const enqueue = (tx, task, payload) =>
-  tx.run(sql`SELECT FROM graphile_worker.add_job(${task}, ${JSON.stringify(payload)}::json,
+  tx.send(sql`SELECT FROM graphile_worker.add_job(${task}, ${JSON.stringify(payload)}::json,
     flags => ${payload.userId ? [payload.userId] : null}::text[])`);
 
 /** Left to itself, the queue keeps the jobs of a process that died locked for four hours. */

@@ -43,8 +43,8 @@ export const routes = (router, { db, log, settings }) => {
     anyone,
     answers(200, 'This document', z.looseObject({})),
     (req, res) => {
-      document ??= describeApi(listRoutes(router));
-      res.json(document);
+      document ??= Buffer.from(JSON.stringify(describeApi(listRoutes(router))));
+      res.type('json').send(document);
     },
   );
 };

@@ -7,8 +7,8 @@ import { insertReminders } from './queries/reminders.js';
 
 /** Sends notices every way we own: to the inbox, live to open apps, and by mail. */
 export const notifyAll = async ({ clock, push }, tx, notices) => {
+  if (notices.length === 0) return;
   const stored = await insertNotices(tx, notices, clock.now());
-  if (stored.length === 0) return;
   await push.send(
     tx,
     stored.map(({ userId, ...notice }) => ({

@@ -20,7 +20,7 @@ export const lockApplicant = (tx, id) =>
   tx.run(sql`SELECT FROM users WHERE id = ${id} FOR NO KEY UPDATE`);
 
 export const saveApplication = (tx, application) =>
-  tx.run(sql`
+  tx.send(sql`
     INSERT INTO psychologists (user_id, photo_id, bio, specialties, approach, languages, price_cents,
       registration_number, credential_id, revised_registration_number, revised_credential_id,
       status, rejection_reason, suspension_reason, submitted_at, approved_at)

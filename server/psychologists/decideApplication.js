@@ -27,8 +27,9 @@ export const decideApplication = async (services, reviewer, { id, decision, vers
     await deleteUnusedFiles(tx, id);
     if (decision === 'suspend') {
       await cancelFutureSessions(services, tx, { id, role: 'psychologist' });
+    } else {
+      await refreshNextFree(tx, id, now);
     }
-    await refreshNextFree(tx, id, now);
     await recordStaffAction(services, tx, { reviewerId: reviewer.id, action, subjectId: id });
     await notify(services, tx, { userId: id, kind: notice });
   });

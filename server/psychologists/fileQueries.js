@@ -18,7 +18,7 @@ export const listFilesOf = (db, ownerId) =>
     SELECT id, purpose, media_type, bytes FROM files WHERE owner_id = ${ownerId} ORDER BY purpose`);
 
 export const deleteUnusedFiles = (tx, ownerId) =>
-  tx.run(sql`
+  tx.send(sql`
     DELETE FROM files
     WHERE owner_id = ${ownerId} AND NOT EXISTS (
       SELECT FROM psychologists

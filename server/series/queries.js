@@ -44,10 +44,10 @@ export const insertSeries = (tx, session, series, { timeZone, now }) =>
     RETURNING id`);
 
 export const addSessionToSeries = (tx, appointmentId, seriesId) =>
-  tx.run(sql`UPDATE appointments SET series_id = ${seriesId} WHERE id = ${appointmentId}`);
+  tx.send(sql`UPDATE appointments SET series_id = ${seriesId} WHERE id = ${appointmentId}`);
 
 export const storeNextOccurrence = (tx, series, timeZone) =>
-  tx.run(sql`
+  tx.send(sql`
     UPDATE series SET next_date = ${series.nextDate}, time = ${series.time},
       next_starts_at = ${new Date(nextStart(series, timeZone))}
     WHERE id = ${series.id}`);

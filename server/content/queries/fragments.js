@@ -1,9 +1,6 @@
 import { foldText } from '@alento/domain/text.js';
-import sql, { empty, raw } from 'sql-template-tag';
-import { PAGE_SIZE } from '../../http/paging.js';
-
-// As a parameter, the limit would have PostgreSQL plan the statement again on every call.
-const PAGE_LIMIT = raw(String(PAGE_SIZE + 1));
+import sql, { empty } from 'sql-template-tag';
+import { PAGE_LIMIT } from '../../http/paging.js';
 
 export const CARD = sql`
   id, type, language, topics, title, summary, reading_minutes, duration_sec, model_written,

@@ -2,7 +2,7 @@ import { toIso } from '@alento/domain/time.js';
 import sql from 'sql-template-tag';
 
 export const insertReminders = (db, appointmentId, reminders) =>
-  db.run(sql`
+  db.send(sql`
     INSERT INTO reminders (appointment_id, kind, due_at)
     SELECT ${appointmentId}, * FROM unnest(
       ${reminders.map(({ kind }) => kind)}::text[],
