@@ -10,11 +10,8 @@ export const prepareCredential = async ({ sealer }, upload) => {
   if (!CREDENTIAL_TYPES.includes(type?.mime)) {
     throw invalidInput({ credential: 'unreadable_credential' });
   }
-  const bytes = sealer.seal(upload.toString('base64'));
-  return { purpose: 'credential', mediaType: type.mime, bytes };
+  return { purpose: 'credential', mediaType: type.mime, bytes: sealer.sealBytes(upload) };
 };
-
-export const unsealCredential = ({ sealer }, sealed) => Buffer.from(sealer.open(sealed), 'base64');
 
 /** Opens for its owner, and for a reviewer once the view is on record. */
 export const openCredential = async (services, viewer, id) => {
@@ -28,5 +25,5 @@ export const openCredential = async (services, viewer, id) => {
       subjectId: file.ownerId,
     });
   }
-  return { mediaType: file.mediaType, bytes: unsealCredential(services, file.bytes) };
+  return { mediaType: file.mediaType, bytes: services.sealer.openBytes(file.bytes) };
 };

@@ -1,5 +1,4 @@
 import { readApplication } from './applications.js';
-import { unsealCredential } from './credentials.js';
 import { listFilesOf } from './fileQueries.js';
 
 export const personalData = async (services, user) => {
@@ -9,7 +8,7 @@ export const personalData = async (services, user) => {
   return {
     application,
     files: files.map(({ bytes, ...file }) => {
-      const opened = file.purpose === 'credential' ? unsealCredential(services, bytes) : bytes;
+      const opened = file.purpose === 'credential' ? services.sealer.openBytes(bytes) : bytes;
       return { ...file, base64: opened.toString('base64') };
     }),
   };

@@ -3,8 +3,8 @@ import sql, { empty } from 'sql-template-tag';
 import { PAGE_LIMIT } from '../../http/paging.js';
 
 export const CARD = sql`
-  id, type, language, topics, title, summary, reading_minutes, duration_sec, model_written,
-  revision, published_at,
+  id, type, language, title, summary, reading_minutes, duration_sec, model_written,
+  revision, published_at, to_json(topics) AS topics,
   CASE WHEN published_at IS NULL THEN 'draft' ELSE 'published' END AS status,
   CASE WHEN video_file IS NOT NULL THEN '/videos/' || video_key END AS video_url`;
 
