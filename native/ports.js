@@ -18,6 +18,7 @@ export const phonePorts = {
   deviceLanguages: [Intl.DateTimeFormat().resolvedOptions().locale],
   accounts: serverAccounts,
   network: NetInfo,
+  reload: null,
   storage: createAsyncStorage('alento'),
   secureStore,
   cipher,

@@ -4,13 +4,14 @@ import { StatusBar, useColorScheme } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { queryClient } from './api/queryClient.js';
 import CrashGuard from './components/layout/CrashGuard.jsx';
+import CrashNotice from './components/layout/CrashNotice.jsx';
 import Navigation from './navigation/Navigation.jsx';
 import { startApp } from './startApp.js';
 import { ColorScheme } from './theme/index.js';
 
-const Started = ({ ports, onShown, children }) => {
+/** Null while the app is starting, then `{ error }` or `{}`. */
+const useStart = (ports, onShown) => {
   const [outcome, setOutcome] = useState(null);
-
   useEffect(() => {
     const { restored, stop } = startApp(ports);
     restored
@@ -21,23 +22,23 @@ const Started = ({ ports, onShown, children }) => {
       .then(onShown);
     return stop;
   }, [ports, onShown]);
-
-  if (outcome?.error) throw outcome.error;
-  return outcome && children;
+  return outcome;
 };
 
-const App = ({ ports, onShown, onRestart, windowMetrics = initialWindowMetrics }) => {
+const Started = ({ error }) => {
+  if (error) throw error;
+  return <Navigation />;
+};
+
+const App = ({ ports, onShown, windowMetrics = initialWindowMetrics }) => {
   const scheme = useColorScheme();
+  const outcome = useStart(ports, onShown);
   return (
     <ColorScheme value={scheme}>
       <SafeAreaProvider initialMetrics={windowMetrics}>
         <StatusBar barStyle={scheme === 'dark' ? 'light-content' : 'dark-content'} />
         <QueryClientProvider client={queryClient}>
-          <CrashGuard onRetry={onRestart}>
-            <Started ports={ports} onShown={onShown}>
-              <Navigation />
-            </Started>
-          </CrashGuard>
+          <CrashGuard Fallback={CrashNotice}>{outcome && <Started {...outcome} />}</CrashGuard>
         </QueryClientProvider>
       </SafeAreaProvider>
     </ColorScheme>

@@ -8,7 +8,5 @@ import './page.css';
 export const openBrowserApp = ports => {
   document.fonts.add(new FontFace('Ionicons', `url(${iconFont})`, { display: 'block' }));
   i18n.on('languageChanged', language => (document.documentElement.lang = language));
-  // Only a fresh page can fetch a part of the app that failed to load, or that a release replaced.
-  const restart = () => location.assign('/app/');
-  createRoot(document.getElementById('root')).render(<App ports={ports} onRestart={restart} />);
+  createRoot(document.getElementById('root')).render(<App ports={ports} />);
 };

@@ -8,6 +8,7 @@ import { documentPorts } from './documents/index.js';
 import { lockPorts } from './lock/index.js';
 import { pickers } from './pickers.js';
 import { pushPorts } from './push/index.js';
+import { reload } from './reload.js';
 import { saveFile } from './saveFile.js';
 import { secureStore } from './secureStore.js';
 
@@ -16,6 +17,7 @@ export const browserPorts = {
   deviceLanguages: navigator.languages,
   accounts: serverAccounts,
   network: NetInfo,
+  reload,
   storage: createAsyncStorage('alento'),
   secureStore,
   cipher,

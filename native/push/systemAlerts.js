@@ -8,6 +8,7 @@ import notifee, {
 import { Platform } from 'react-native';
 import { checkNotifications, openSettings, requestNotifications } from 'react-native-permissions';
 import { i18n } from '../../src/config/i18n.js';
+import { onTap, reportTap } from '../../src/store/alertTaps.js';
 import { LIGHT } from '../../src/theme/colors.js';
 
 const CHANNEL = 'reminders';
@@ -30,34 +31,19 @@ const notificationOf = async ({ id, title, body, data }) => {
   return { id, title, body, data, android, ios: { sound: 'default' } };
 };
 
-// A tap can come before the app listens: it may be what starts the app.
-let tapListener = null;
-let unheardTap = null;
-
-const reportTap = ({ data }) => {
-  // The notification of a call in progress is notifee's too, and carries no data.
-  if (!data?.kind) return;
-  if (tapListener) tapListener(data);
-  else unheardTap = data;
-};
+// The notification of a call in progress is notifee's too, and carries no data.
+const followPress = ({ notification }) => notification.data?.kind && reportTap(notification.data);
 
 const followEvent = async ({ type, detail }) => {
-  if (type === EventType.PRESS) reportTap(detail.notification);
+  if (type === EventType.PRESS) followPress(detail);
 };
 
 notifee.onBackgroundEvent(followEvent);
 notifee.onForegroundEvent(followEvent);
-
-const onTap = listener => {
-  tapListener = listener;
-  if (unheardTap) listener(unheardTap);
-  unheardTap = null;
-  // iOS reports the tap that started the app as an event.
-  if (Platform.OS === 'android') {
-    notifee.getInitialNotification().then(opening => opening && reportTap(opening.notification));
-  }
-  return () => (tapListener = null);
-};
+// iOS reports the tap that started the app as an event. Android repeats it to whoever asks, the
+// next person to sign in included, so it is asked once.
+if (Platform.OS === 'android')
+  notifee.getInitialNotification().then(opening => opening && followPress(opening));
 
 // Android admits that it will not ask again only in answer to a request, never to a check.
 let lastAnswer = null;

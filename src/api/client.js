@@ -1,4 +1,5 @@
-import { useAccount } from '../store/account.js';
+import { useAccount, watchSignIn } from '../store/account.js';
+import { signedOutMeanwhile } from './errors.js';
 import { renewAccessToken } from './renewTokens.js';
 import { send } from './transport.js';
 
@@ -9,16 +10,15 @@ const sendWith = (accessToken, request) =>
   });
 
 const sendAsUser = async request => {
-  const { tokens, user } = useAccount.getState();
-  try {
-    return await sendWith(tokens?.accessToken, request);
-  } catch (error) {
-    if (error.status !== 401 || !tokens) throw error;
-    const accessToken = await renewAccessToken(tokens.accessToken);
-    // One person's request must never be repeated in the next person's name.
-    if (useAccount.getState().user?.id !== user?.id) throw error;
-    return sendWith(accessToken, request);
-  }
+  const { tokens } = useAccount.getState();
+  const sameSignIn = watchSignIn();
+  const body = await sendWith(tokens?.accessToken, request).catch(async error => {
+    if (error.status !== 401 || !tokens || !sameSignIn()) throw error;
+    return sendWith(await renewAccessToken(tokens), request);
+  });
+  // One person's answer must never reach the next person's screen, cache or downloads.
+  if (!sameSignIn()) throw signedOutMeanwhile();
+  return body;
 };
 
 const withBody = method => (url, data, options) => sendAsUser({ method, url, data, ...options });

@@ -1,15 +1,12 @@
 import { LIVE_SOCKET } from '@alento/domain/liveSocket.js';
 import { SECOND } from '@alento/domain/time.js';
+import { backoff } from '../config/backoff.js';
 import { useAccount } from '../store/account.js';
 import { onReconnect } from '../store/connection.js';
 import { renewAccessToken } from './renewTokens.js';
 import { socketAddress } from './transport.js';
 
-const LONGEST_PAUSE = 30 * SECOND;
-
-// The random part keeps every app from returning at once after a restart.
-const pauseAfter = failures =>
-  Math.min(2 ** failures * SECOND, LONGEST_PAUSE) * (0.5 + Math.random() / 2);
+const pauseAfter = backoff(SECOND, 30 * SECOND);
 
 /** Hands the listener each PushMessage from our server, and reconnects until it is stopped. */
 export const listenLive = listener => {
@@ -29,11 +26,11 @@ export const listenLive = listener => {
     socket = null;
   };
 
-  const retry = refusedToken => {
+  const retry = refusedTokens => {
     hangUp();
     after(pauseAfter(failures), async () => {
       // A refused renewal signs the user out, which stops this. Any other failure is tried again.
-      if (refusedToken) await Promise.allSettled([renewAccessToken(refusedToken)]);
+      if (refusedTokens) await Promise.allSettled([renewAccessToken(refusedTokens)]);
       connect();
     });
     failures += 1;
@@ -41,12 +38,12 @@ export const listenLive = listener => {
 
   const connect = () => {
     hangUp();
-    const token = useAccount.getState().tokens?.accessToken;
-    if (stopped || !token) return;
+    const { tokens } = useAccount.getState();
+    if (stopped || !tokens) return;
     const expectFrame = () => after(2 * LIVE_SOCKET.beatEvery, () => retry());
     socket = Object.assign(new WebSocket(socketAddress(LIVE_SOCKET.path)), {
-      onopen: () => socket.send(JSON.stringify({ type: 'listen', token })),
-      onclose: ({ code }) => retry(code === LIVE_SOCKET.refused && token),
+      onopen: () => socket.send(JSON.stringify({ type: 'listen', token: tokens.accessToken })),
+      onclose: ({ code }) => retry(code === LIVE_SOCKET.refused && tokens),
       onmessage: ({ data }) => {
         failures = 0;
         expectFrame();

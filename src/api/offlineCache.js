@@ -1,7 +1,7 @@
 import { dehydrate, hydrate } from '@tanstack/react-query';
-import { useAccount } from '../store/account.js';
+import { useAccount, watchSignIn } from '../store/account.js';
 import { vault } from '../store/vault.js';
-import { ApiError, showError } from './errors.js';
+import { reportStorageFailure } from './errors.js';
 import { queryClient } from './queryClient.js';
 
 const CACHE = 'cache/';
@@ -12,12 +12,11 @@ const CACHE = 'cache/';
  */
 export const keptOffline = { meta: { keptOffline: true }, gcTime: Infinity };
 
-export const reportStorageFailure = () => showError(new ApiError({ code: 'device_storage' }));
+const isKept = query => query.meta?.keptOffline;
 
 export const keepQueriesOffline = () =>
   queryClient.getQueryCache().subscribe(({ action, query }) => {
-    if (action?.type !== 'success' || !query.meta?.keptOffline || !useAccount.getState().user)
-      return;
+    if (action?.type !== 'success' || !isKept(query) || !useAccount.getState().user) return;
     const [snapshot] = dehydrate(queryClient, {
       shouldDehydrateQuery: other => other === query,
     }).queries;
@@ -25,10 +24,10 @@ export const keepQueriesOffline = () =>
   });
 
 export const restoreOfflineQueries = async () => {
-  const { user } = useAccount.getState();
-  if (!user) return;
+  if (!useAccount.getState().user) return;
+  const sameSignIn = watchSignIn();
   const snapshots = await vault.readAll(CACHE);
-  if (useAccount.getState().user?.id !== user.id) return;
+  if (!sameSignIn()) return;
   const queries = snapshots.map(snapshot => ({
     ...snapshot,
     state: { ...snapshot.state, isInvalidated: true },
@@ -38,7 +37,7 @@ export const restoreOfflineQueries = async () => {
 
 /** Drops the queries that match TanStack's `filters` from memory and from the device. */
 export const forgetOffline = filters => {
-  const queries = queryClient.getQueryCache().findAll(filters);
+  const kept = queryClient.getQueryCache().findAll(filters).filter(isKept);
   queryClient.removeQueries(filters);
-  return Promise.all(queries.map(query => vault.remove(CACHE + query.queryHash)));
+  return Promise.all(kept.map(query => vault.remove(CACHE + query.queryHash)));
 };

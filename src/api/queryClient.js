@@ -1,9 +1,12 @@
-import { listOf } from '@alento/domain/schemas/fields.js';
-import { MINUTE } from '@alento/domain/time.js';
+import { MINUTE, SECOND } from '@alento/domain/time.js';
 import { QueryClient } from '@tanstack/react-query';
-import { api } from './client.js';
+import { backoff } from '../config/backoff.js';
+import { onReconnect } from '../store/connection.js';
 
-// Calls always go out and fail at once when offline; startApp.js refetches on reconnection.
+const STEADY_AFTER = MINUTE;
+const pauseAfter = backoff(SECOND / 4, 30 * SECOND);
+
+// Calls always go out and fail at once when offline; `refreshOnReconnect` makes up for them.
 export const queryClient = new QueryClient({
   defaultOptions: {
     queries: {
@@ -16,18 +19,36 @@ export const queryClient = new QueryClient({
   },
 });
 
+/** Options for a query that is never refetched once loaded, and is dropped with its screen. */
+export const oncePerVisit = { staleTime: ({ state }) => (state.data ? 'static' : 0), gcTime: 0 };
+
 /** Refetches, in the background, every query whose key starts with one of these words. */
 export const refresh = (...topics) => {
   for (const topic of topics) queryClient.invalidateQueries({ queryKey: [topic] });
 };
 
-const allItems = ({ pages }) => pages.flatMap(page => page.items);
+/**
+ * One call that always fails among others that succeed looks like a connection that keeps coming
+ * back, so each return in a row waits longer.
+ */
+export const refreshOnReconnect = () => {
+  let returns = 0;
+  let lastRefresh = 0;
+  let timer = null;
 
-/** Options for useInfiniteQuery over an `{ items, next }` list. Its `data` is the items so far. */
-export const pagesOf = (url, itemSchema, params) => ({
-  queryFn: ({ pageParam, signal }) =>
-    api.get(url, { params: { ...params, after: pageParam }, answer: listOf(itemSchema), signal }),
-  initialPageParam: null,
-  getNextPageParam: page => page.next,
-  select: allItems,
-});
+  const refreshAll = () => {
+    timer = null;
+    returns += 1;
+    lastRefresh = Date.now();
+    queryClient.invalidateQueries();
+  };
+
+  const stopListening = onReconnect(() => {
+    if (Date.now() - lastRefresh > STEADY_AFTER) returns = 0;
+    timer ??= setTimeout(refreshAll, pauseAfter(returns));
+  });
+  return () => {
+    stopListening();
+    clearTimeout(timer);
+  };
+};

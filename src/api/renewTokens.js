@@ -1,37 +1,48 @@
 import { ports } from '../ports/index.js';
-import { endSignIn, keepTokens, storedTokens, useAccount } from '../store/account.js';
+import { deviceIdOf, endSignIn, keepTokens, loadSignIn, storedTokens } from '../store/account.js';
 import { showToast } from '../store/toast.js';
-import { ApiError, describeError } from './errors.js';
+import { describeError, signedOutMeanwhile } from './errors.js';
 
-const signedOut = () => new ApiError({ code: 'unauthorized', status: 401 });
+/** The newest tokens of the same sign-in, unless it has left the device. */
+const latestOf = async tokens => {
+  const stored = await storedTokens();
+  if (deviceIdOf(stored) === deviceIdOf(tokens)) return stored;
+  // A browser's storage can be cleared under an open tab, and no message says so.
+  await loadSignIn();
+  throw signedOutMeanwhile();
+};
 
-const renew = async refusedAccessToken => {
-  const tokens = await storedTokens();
-  if (!tokens) throw signedOut();
+const renew = async refused => {
+  const tokens = await latestOf(refused);
   // Another call, or another tab, was here first.
-  if (tokens.accessToken !== refusedAccessToken) return tokens.accessToken;
+  if (tokens.accessToken !== refused.accessToken) return tokens.accessToken;
 
-  const stillHoldsDevice = async () =>
-    useAccount.getState().tokens && (await storedTokens())?.refreshToken === tokens.refreshToken;
-  const renewed = await ports.accounts.refresh(tokens.refreshToken).catch(async error => {
-    // Only a refusal signs the user out, never a network error.
-    if (error.status === 401 && (await stillHoldsDevice())) {
-      await endSignIn({ keepUnsent: error.code === 'sign_in_expired' });
-      showToast(describeError(error), { tone: 'info' });
-    }
-    throw error;
-  });
-  if (!(await stillHoldsDevice())) throw signedOut();
+  const renewed = await ports.accounts
+    .refresh(tokens.refreshToken)
+    .finally(() => latestOf(tokens))
+    .catch(async error => {
+      // Only a refusal signs the user out, never a network error.
+      if (error.status === 401) {
+        await endSignIn({ keepUnsent: error.code === 'sign_in_expired' });
+        showToast(describeError(error), { tone: 'info' });
+      }
+      throw error;
+    });
   await keepTokens(renewed);
   return renewed.accessToken;
 };
 
-let renewal = null;
+const renewals = new Map();
 
-/** Gives an access token in place of a refused one. Callers that ask together share one refresh. */
-export const renewAccessToken = refusedAccessToken => {
-  renewal ??= ports.secureStore
-    .exclusively(() => renew(refusedAccessToken))
-    .finally(() => (renewal = null));
-  return renewal;
+/** Gives an access token in place of refused tokens. Callers that ask together share one refresh. */
+export const renewAccessToken = refused => {
+  const deviceId = deviceIdOf(refused);
+  if (!renewals.has(deviceId)) {
+    const renewal = ports.secureStore.exclusively(() => renew(refused));
+    renewals.set(
+      deviceId,
+      renewal.finally(() => renewals.delete(deviceId)),
+    );
+  }
+  return renewals.get(deviceId);
 };

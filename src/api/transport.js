@@ -8,6 +8,14 @@ import { ApiError } from './errors.js';
 
 const PROXY_CANNOT_REACH_SERVER = [502, 503, 504];
 
+// The refusal of a download arrives as bytes, and a proxy's has no body of ours.
+const CODES_BY_STATUS = {
+  403: 'forbidden',
+  404: 'not_found',
+  413: 'too_large',
+  429: 'rate_limited',
+};
+
 const http = axios.create({
   timeout: 15 * SECOND,
   validateStatus: null,
@@ -30,6 +38,7 @@ const goOffline = () => {
 
 /** One request, with no token. Takes axios's options, and `answer`, a schema for the body. */
 export const send = async ({ answer, headers, ...request }) => {
+  const askedAt = Date.now();
   const response = await http
     .request({
       ...request,
@@ -42,12 +51,12 @@ export const send = async ({ answer, headers, ...request }) => {
   const { status, data } = response;
   if (PROXY_CANNOT_REACH_SERVER.includes(status) && !data?.error?.code) throw goOffline();
   setOffline(false);
-  learnServerTime(response.headers.date);
+  learnServerTime(response.headers.date, askedAt);
 
   if (status >= 400) {
     const retryAfter = Number(response.headers['retry-after']) || undefined;
     throw new ApiError({
-      code: status === 413 ? 'too_large' : 'server_error',
+      code: CODES_BY_STATUS[status] ?? 'server_error',
       ...data?.error,
       status,
       retryAfter,

@@ -6,14 +6,19 @@ import { send, serverAddress } from './transport.js';
 const PROBE_PATH = '/reachable';
 const PROBE_EVERY = 3 * SECOND;
 
+export const serverAnswers = async () => {
+  // `send` itself records whether the server answered.
+  await Promise.allSettled([send({ method: 'head', url: PROBE_PATH })]);
+  return !useConnection.getState().offline;
+};
+
 /** netinfo is often wrong about reachability, so its news is only a reason to ask our server. */
 export const watchConnection = () => {
   let probing = false;
   const probe = async () => {
     if (probing) return;
     probing = true;
-    // `send` itself records whether the server answered, which is all that a probe is for.
-    await Promise.allSettled([send({ method: 'head', url: PROBE_PATH })]);
+    await serverAnswers();
     probing = false;
   };
 

@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 
 export const KINDS = ['audio', 'video'];
@@ -19,7 +20,7 @@ export const createDevices = (media, switches = { audio: true, video: true }) =>
 
   const releases = { audio: 0, video: 0 };
   // One opening at a time: Android refuses a permission request while another is showing.
-  let openings = Promise.resolve();
+  const inTurn = pLimit(1);
 
   const release = kind => {
     const { capture } = deviceOf(kind);
@@ -40,14 +41,13 @@ export const createDevices = (media, switches = { audio: true, video: true }) =>
     release(kind);
     const releasesSoFar = releases[kind];
     const stillWanted = () => releases[kind] === releasesSoFar;
-    openings = openings.then(async () => {
+    return inTurn(async () => {
       if (!stillWanted()) return;
       const { capture, problem } = await media.open(kind, sourceId);
       if (!stillWanted()) capture?.stop();
       else if (capture) await adopt(kind, capture);
       else update(kind, { problem, sourceId: undefined });
     });
-    return openings;
   };
 
   const reopen = kind => open(kind, deviceOf(kind).sourceId);

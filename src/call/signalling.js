@@ -1,15 +1,12 @@
 import { TURNED_AWAY } from '@alento/domain/schemas/rooms.js';
 import { SECOND } from '@alento/domain/time.js';
 import { v4 as newId } from 'uuid';
+import { backoff } from '../config/backoff.js';
 
-const FIRST_RETRY = SECOND / 2;
-const LONGEST_RETRY = 5 * SECOND;
 const BEAT = 2 * SECOND;
 const MOST_SILENT_BEATS = { joined: 3, joining: 8 };
 
-// Partly random, so that everyone a restarted server dropped does not come back at once.
-const backoff = failures =>
-  Math.min(FIRST_RETRY * 2 ** failures, LONGEST_RETRY) * (1 - Math.random() / 4);
+const pauseAfter = backoff(SECOND / 2, 5 * SECOND);
 
 /** Keeps a line to the room open, on one token, until `leave` or a refusal. */
 export const openSignalling = (room, { roomId, token }, { onFrame, onDrop, onRefusal }) => {
@@ -35,7 +32,7 @@ export const openSignalling = (room, { roomId, token }, { onFrame, onDrop, onRef
     onDrop();
   };
 
-  const fail = () => redialAfter(backoff(failures++));
+  const fail = () => redialAfter(pauseAfter(failures++));
 
   // A socket whose network has gone stays open for minutes. Only silence gives it away.
   const beat = () => {

@@ -1,8 +1,24 @@
 import { useIsFocused } from '@react-navigation/native';
 import { Suspense } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
+import HelpLink from '../components/crisis/HelpLink.jsx';
 import { columnStyle } from '../components/layout/column.js';
+import CrashGuard from '../components/layout/CrashGuard.jsx';
+import CrashNotice from '../components/layout/CrashNotice.jsx';
+import Screen from '../components/layout/Screen.jsx';
 import { Skeleton } from '../components/ui/index.js';
+
+/** One screen's failure leaves the others, and a call beneath it, as they are. */
+const BrokenScreen = ({ onRetry }) => {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t('common.loadFailed')}>
+      <CrashNotice onRetry={onRetry} />
+      <HelpLink />
+    </Screen>
+  );
+};
 
 const ScreenFrame = ({ children }) => {
   const loading = (
@@ -12,7 +28,9 @@ const ScreenFrame = ({ children }) => {
   );
   return (
     <View style={[styles.frame, !useIsFocused() && styles.behind]}>
-      <Suspense fallback={loading}>{children}</Suspense>
+      <CrashGuard Fallback={BrokenScreen}>
+        <Suspense fallback={loading}>{children}</Suspense>
+      </CrashGuard>
     </View>
   );
 };

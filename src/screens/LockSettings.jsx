@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { reportStorageFailure } from '../api/offlineCache.js';
+import { reportStorageFailure } from '../api/errors.js';
 import Screen from '../components/layout/Screen.jsx';
 import LockInvite from '../components/lock/LockInvite.jsx';
 import LockOptions from '../components/lock/LockOptions.jsx';

@@ -10,14 +10,14 @@ export const chooseLanguage = async language => {
   await ports.storage.setItem(LANGUAGE, language);
 };
 
-export const restoreLanguage = async () =>
-  showLanguage(
-    useAccount.getState().user?.language ??
-      (await ports.storage.getItem(LANGUAGE)) ??
-      closestLanguage(ports.deviceLanguages),
-  );
+export const lastChosenLanguage = () => ports.storage.getItem(LANGUAGE);
 
-export const followProfileLanguage = () =>
+export const showFirstLanguage = lastChosen => {
+  const wishes = [useAccount.getState().user?.language, lastChosen, ...ports.deviceLanguages];
+  return showLanguage(closestLanguage(wishes.filter(Boolean)));
+};
+
+export const onProfileLanguage = listener =>
   useAccount.subscribe(({ user }, before) => {
-    if (user && user.language !== before.user?.language) chooseLanguage(user.language);
+    if (user && user.language !== before.user?.language) listener(user.language);
   });

@@ -1,7 +1,6 @@
 // When the app lock closes. Opening it is in pin.js, which loads only once a lock is in use.
 import { AppState } from 'react-native';
 import { create } from 'zustand';
-import { ports } from '../ports/index.js';
 import { onUserSwitch, useAccount } from './account.js';
 import { useCurtain } from './curtain.js';
 import { vault } from './vault.js';
@@ -17,7 +16,7 @@ const inCall = () => useCurtain.getState().inCall;
 
 /** Reads this device's lock, and closes it if there is one. */
 export const restoreLock = async () => {
-  const settings = useAccount.getState().user && (await vault.read(LOCK_RECORD));
+  const settings = useAccount.getState().user && (await vault.readIntact(LOCK_RECORD));
   useLock.setState(({ locked }) => ({
     settings,
     locked: Boolean(settings) && (locked || !inCall()),
@@ -50,7 +49,6 @@ export const watchLock = () => {
     useLock.subscribe(moveCurtain),
     useCurtain.subscribe(moveCurtain),
     onUserSwitch(() => useLock.setState(NO_LOCK)),
-    ports.otherTabs.onLock(restoreLock),
   ];
   return () => stops.forEach(stop => stop());
 };

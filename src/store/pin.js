@@ -47,7 +47,7 @@ export const unlock = async () => {
 
 /** The try is stored before it is judged, so closing the app at the right moment wins none back. */
 export const tryPin = async pin => {
-  const stored = await vault.read(LOCK_RECORD);
+  const stored = await vault.readIntact(LOCK_RECORD);
   const triesLeft = Math.max(stored.triesLeft - 1, 0);
   await keep({ ...stored, triesLeft });
   const right = stored.triesLeft > 0 && digestOf(pin, stored.salt) === stored.digest;

@@ -2,8 +2,7 @@
 // either a check-in's fields or `deleted: true`. Each is a vault record of its own, so that two
 // browser tabs cannot overwrite each other's.
 import { create } from 'zustand';
-import { onUserSwitch } from './account.js';
-import { watchHolder } from './holder.js';
+import { onUserSwitch, watchSignIn } from './account.js';
 import { UNSENT, vault } from './vault.js';
 
 const RECORDS = `${UNSENT}mood/`;
@@ -17,10 +16,10 @@ onUserSwitch(() => useUnsentMood.setState(NOTHING));
 export const useUnsentMoodCount = () => useUnsentMood(({ edits }) => edits.length);
 
 export const loadUnsentMood = async () => {
-  const sameHolder = watchHolder();
+  const sameSignIn = watchSignIn();
   const edits = await vault.readAll(RECORDS);
   edits.sort((a, b) => (a.editedAt < b.editedAt ? -1 : 1));
-  if (sameHolder()) useUnsentMood.setState({ loaded: true, edits });
+  if (sameSignIn()) useUnsentMood.setState({ loaded: true, edits });
 };
 
 // The vault works in turn, so a load that is asked for after a change sees that change.

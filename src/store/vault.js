@@ -21,6 +21,14 @@ const pathsUnder = async prefix =>
 const unseal = async (key, sealed) =>
   sealed === null ? null : JSON.parse(await ports.cipher.open(key, sealed));
 
+// A damaged record cannot be mended, and must not take the others with it.
+const unsealOrDrop = (key, path, sealed) =>
+  unseal(key, sealed).catch(async error => {
+    console.warn('A damaged record was dropped.', error);
+    await ports.storage.removeItem(path);
+    return null;
+  });
+
 const keyOf = async userId => {
   const stored = await ports.secureStore.get(keyName(userId));
   if (stored) return stored;
@@ -36,7 +44,21 @@ export const vault = {
     if (owner?.userId !== userId) owner = userId ? { userId, key: await keyOf(userId) } : null;
   },
 
+  /** Opens it empty, under a new key. */
+  startOver: async userId => {
+    await ports.secureStore.remove(keyName(userId));
+    await vault.openFor(userId);
+  },
+
+  /** The record's value, or null if it is missing or damaged. */
   read: name =>
+    inTurn(async ({ userId, key }) => {
+      const path = `${userId}/${name}`;
+      return unsealOrDrop(key, path, await ports.storage.getItem(path));
+    }),
+
+  /** For a record whose loss must not pass as its absence: rejects if it is damaged. */
+  readIntact: name =>
     inTurn(async ({ userId, key }) =>
       unseal(key, await ports.storage.getItem(`${userId}/${name}`)),
     ),
@@ -45,11 +67,10 @@ export const vault = {
   readAll: prefix =>
     inTurn(async ({ userId, key }) => {
       const records = await ports.storage.getMany(await pathsUnder(`${userId}/${prefix}`));
-      return Promise.all(
-        Object.values(records)
-          .filter(Boolean)
-          .map(sealed => unseal(key, sealed)),
+      const values = await Promise.all(
+        Object.entries(records).map(([path, sealed]) => unsealOrDrop(key, path, sealed)),
       );
+      return values.filter(value => value !== null);
     }),
 
   write: (name, value) =>

@@ -3,11 +3,10 @@ import { createFixedAccounts, FIXED_USER } from '../../dev/standIns/fixedAccount
 import { api } from '../../src/api/client.js';
 import { ApiError } from '../../src/api/errors.js';
 import { serverAccounts } from '../../src/api/serverAccounts.js';
-import { installPorts } from '../../src/ports/index.js';
-import { beginSignIn, restoreSignIn, unloadSignIn, useAccount } from '../../src/store/account.js';
+import { unloadSignIn, useAccount } from '../../src/store/account.js';
 import { UNSENT, vault } from '../../src/store/vault.js';
 import { createDevice } from './support/device.js';
-import { openApp, sees, tap, type } from './support/openApp.jsx';
+import { openApp, sees, signIn, tap, type } from './support/openApp.jsx';
 import { withRealServer } from './support/realServer.js';
 
 const server = withRealServer();
@@ -19,9 +18,7 @@ describe('a refused access token', () => {
   const signInStale = async refresh => {
     const client = await server.addClient();
     const device = createDevice(server.url, { accounts: { refresh } });
-    installPorts(device);
-    await restoreSignIn();
-    await beginSignIn({ ...client, accessToken: 'expired', user: { id: client.id } });
+    await signIn(device, { ...client, accessToken: 'expired' });
     await vault.write('cache/sessions', 'cached');
     await vault.write(`${UNSENT}mood`, 'unsent');
     return client;

@@ -4,7 +4,7 @@ import { AppState } from 'react-native';
 import { useCurtain } from '../../src/store/curtain.js';
 import { changeLock, choosePin } from '../../src/store/pin.js';
 import { createDevice } from './support/device.js';
-import { openApp, sees, tap } from './support/openApp.jsx';
+import { openApp, restart, sees, tap } from './support/openApp.jsx';
 import { withRealServer } from './support/realServer.js';
 
 const server = withRealServer();
@@ -25,11 +25,6 @@ const comeBackAfter = ms => {
 
 const enter = async pin => {
   for (const digit of pin) await tap(digit);
-};
-
-const restart = device => {
-  screen.unmount();
-  return openApp(device);
 };
 
 const openWithLock = async settings => {

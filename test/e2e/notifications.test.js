@@ -42,6 +42,24 @@ const openListening = async (t, options) => {
   return page;
 };
 
+// Runs in the service worker, which may open a window only after a real tap. So this gives the
+// address that it asks for, and hands it the tab that the test then opens.
+const tapWithNoTab = data =>
+  new Promise(resolve => {
+    const matchAll = self.clients.matchAll.bind(self.clients);
+    const earlier = matchAll();
+    self.clients.matchAll = async () => [];
+    self.clients.openWindow = async path => {
+      const known = (await earlier).map(({ id }) => id);
+      resolve(new URL(path, location.href).href);
+      let tab;
+      while (!tab) tab = (await matchAll()).find(({ id }) => !known.includes(id));
+      return tab;
+    };
+    const tapEvent = { notification: { data, close: () => {} }, waitUntil: () => {} };
+    self.dispatchEvent(Object.assign(new Event('notificationclick'), tapEvent));
+  });
+
 test('acceptance check 9: an hour before, the browser shows a reminder naming the time', async t => {
   const { client } = await booked();
   const page = await openListening(t, {
@@ -69,6 +87,20 @@ test('acceptance check 9: an hour before, the browser shows a reminder naming th
     const [notification] = await self.registration.getNotifications();
     self.dispatchEvent(new self.NotificationEvent('notificationclick', { notification }));
   });
+  await control(page, 'Add to calendar').waitFor();
+});
+
+test('a reminder tapped with no tab open opens its session', async t => {
+  const { client, session } = await booked();
+  const page = await openApp(t, { as: client, serviceWorkers: 'allow' });
+  await sees(page, 'Your next session');
+  await page.evaluate(() => navigator.serviceWorker.ready);
+  await page.goto('about:blank');
+
+  const [serviceWorker] = page.context().serviceWorkers();
+  const tapped = { kind: 'reminder_1h', subjectId: session.id };
+  const address = await serviceWorker.evaluate(tapWithNoTab, tapped);
+  await page.goto(address);
   await control(page, 'Add to calendar').waitFor();
 });
 

@@ -12,6 +12,7 @@ import {
   tap,
   type,
 } from '../support/browser.js';
+import { keptOnDevice, rawStorage } from '../support/deviceStorage.js';
 import { ok } from '../support/httpClient.js';
 
 const { server, openApp } = await startBrowserTest();
@@ -37,21 +38,9 @@ const editYesterday = async (page, face) => {
   await tap(page, 'Next day');
 };
 
-/** The names and values in the app's storage, as a thief of the device would find them. */
-const rawStorage = page =>
-  page.evaluate(async () => {
-    const done = request =>
-      new Promise(resolve => (request.onsuccess = () => resolve(request.result)));
-    const database = await done(indexedDB.open('alento'));
-    const [name] = database.objectStoreNames;
-    const store = database.transaction(name).objectStore(name);
-    return (await Promise.all([done(store.getAllKeys()), done(store.getAll())])).join();
-  });
-
-const keptOnDevice = async (page, names) => {
+const readyForOffline = async (page, names) => {
   await page.evaluate(() => navigator.serviceWorker.ready);
-  for (let stored = ''; !names.every(name => stored.includes(name));)
-    stored = await rawStorage(page);
+  await keptOnDevice(page, names);
 };
 
 /** Closes the tab, and opens the app in a new one with no network. */
@@ -60,8 +49,6 @@ const restartOffline = async (page, path) => {
   await page.close();
   await context.setOffline(true);
   const reopened = await context.newPage();
-  // With no server to correct it, the device's own clock has to be right.
-  await reopened.clock.setSystemTime(server.services.clock.now());
   await reopened.goto(`${server.url}/app/${path}`);
   return reopened;
 };
@@ -94,7 +81,7 @@ test(
     await addEntry(client, { date: '2027-01-31', score: 2 });
     const before = await openApp(t, { as: client, path: 'wellbeing', ...WITH_SERVICE_WORKER });
     await sees(before, '1 check-in, at 2.0 of 5.');
-    await keptOnDevice(before, ['"mood"']);
+    await readyForOffline(before, ['"mood"']);
     await before.context().setOffline(true);
     await editYesterday(before, 'Good, 4 of 5');
     await checkIn(before, 'Great, 5 of 5');
@@ -231,7 +218,7 @@ test(
 
     const firstVisit = await openApp(t, { as: client, ...WITH_SERVICE_WORKER });
     await sees(firstVisit, 'Ana Serra');
-    await keptOnDevice(firstVisit, [
+    await readyForOffline(firstVisit, [
       '"upcoming"',
       '"past"',
       '"mood"',

@@ -1,9 +1,10 @@
-// Runs in the service worker. A tap goes to an open tab of the app, or else opens the inbox.
+// Runs in the service worker. A tap goes to a tab of the app, which is opened if there is none.
 const openApp = async data => {
-  const [tab] = await self.clients.matchAll({ type: 'window' });
-  if (!tab) return self.clients.openWindow('inbox');
-  tab.postMessage({ type: 'notification-tap', data });
-  return tab.focus();
+  const [openTab] = await self.clients.matchAll({ type: 'window' });
+  // Some browsers open the tab without handing it over. The inbox then shows the notice.
+  const tab = openTab ?? (await self.clients.openWindow('inbox'));
+  tab?.postMessage({ type: 'notification-tap', data });
+  await openTab?.focus();
 };
 
 self.addEventListener('notificationclick', event => {

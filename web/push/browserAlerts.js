@@ -1,11 +1,10 @@
+import { onTap, reportTap } from '../../src/store/alertTaps.js';
+
 const PERMISSIONS = { granted: 'granted', default: 'denied', denied: 'blocked' };
 // Given any longer delay, a timer fires at once.
 const LONGEST_TIMER = 2 ** 31 - 1;
 
 const timers = new Map();
-const tapListeners = new Set();
-
-const reportTap = data => tapListeners.forEach(listener => listener(data));
 
 // See public/notification-taps.js.
 navigator.serviceWorker?.addEventListener('message', ({ data: message }) => {
@@ -59,10 +58,7 @@ export const browserAlerts = {
     const onShow = await (await activeWorker())?.getNotifications();
     onShow?.forEach(notification => notification.close());
   },
-  onTap: listener => {
-    tapListeners.add(listener);
-    return () => tapListeners.delete(listener);
-  },
+  onTap,
   permission,
   requestPermission: async () => PERMISSIONS[await Notification.requestPermission()],
 };

@@ -3,34 +3,25 @@ import { addDays, instantAt, toIso } from '@alento/domain/time.js';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { keptOffline } from '../offlineCache.js';
-import { pagesOf } from '../queryClient.js';
+import { fetchWholeList } from '../pages.js';
 
-const fetchWeek = async (firstDate, timeZone) => {
+const fetchWeek = async (firstDate, timeZone, signal) => {
   const [from, to] = [0, 7].map(days =>
     toIso(instantAt(addDays(firstDate, days), '00:00', timeZone)),
   );
-  const { queryFn: fetchPage } = pagesOf('/appointments', appointmentSchema, { from, to });
-  const pages = [];
-  let pageParam = null;
-  do {
-    pages.push(await fetchPage({ pageParam }));
-    pageParam = pages[pages.length - 1].next;
-  } while (pageParam);
-  return { firstDate, pages };
+  const sessions = await fetchWholeList('/appointments', appointmentSchema, {
+    params: { from, to },
+    signal,
+  });
+  return { firstDate, sessions };
 };
-
-const asWeek = ({ firstDate, pages }) => ({
-  firstDate,
-  sessions: pages.flatMap(page => page.items),
-});
 
 /** Seven days of sessions, counted in weeks from today so that the present week can be kept offline. */
 export const useAgendaWeek = (weeksAhead, { today, timeZone }) => {
   const firstDate = addDays(today, 7 * weeksAhead);
   const week = useQuery({
     queryKey: ['appointments', 'agenda', weeksAhead],
-    queryFn: () => fetchWeek(firstDate, timeZone),
-    select: asWeek,
+    queryFn: ({ signal }) => fetchWeek(firstDate, timeZone, signal),
     ...(weeksAhead === 0 && keptOffline),
   });
 

@@ -4,7 +4,8 @@ import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { api } from '../client.js';
 import { keptOffline } from '../offlineCache.js';
-import { pagesOf, queryClient } from '../queryClient.js';
+import { pagesOf } from '../pages.js';
+import { oncePerVisit, queryClient } from '../queryClient.js';
 
 const MINE = ['applications', 'mine'];
 const QUEUES = ['applications', 'queues'];
@@ -12,9 +13,6 @@ const underReview = id => ['applications', 'review', id];
 
 // Files take far longer than other calls on a weak connection.
 const FILE_TIMEOUT = 5 * MINUTE;
-
-// Once loaded it is never refetched in the background, and it is dropped with its screen.
-const oncePerVisit = { staleTime: ({ state }) => (state.data ? 'static' : 0), gcTime: 0 };
 
 /** Its data is null until the psychologist has applied. */
 export const useMyApplication = () =>

@@ -2,7 +2,8 @@ import { appointmentSchema } from '@alento/domain/schemas/appointments.js';
 import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
 import { api } from '../client.js';
 import { keptOffline } from '../offlineCache.js';
-import { pagesOf, queryClient, refresh } from '../queryClient.js';
+import { itemsOf, pagesOf } from '../pages.js';
+import { queryClient, refresh } from '../queryClient.js';
 
 /** Refetches everything that a change to somebody's calendar can make untrue. */
 export const refreshCalendars = () =>
@@ -18,8 +19,7 @@ export const useSessions = when =>
 const listedSession = id =>
   queryClient
     .getQueriesData({ queryKey: ['appointments'] })
-    .flatMap(([, list]) => list?.pages ?? [])
-    .flatMap(page => page.items)
+    .flatMap(([, list]) => (list?.pages ? itemsOf(list) : (list?.sessions ?? [])))
     .find(session => session.id === id);
 
 /** Starts from the copy in a list, so that details open at once, and offline. */

@@ -2,8 +2,7 @@ import { resultSchema } from '@alento/domain/schemas/assessments.js';
 import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
 import { api } from '../client.js';
 import { keptOffline } from '../offlineCache.js';
-import { pagesOf } from '../queryClient.js';
-import { replaceInPages } from './cachedPages.js';
+import { pagesOf, replaceInPages } from '../pages.js';
 
 const PATH = '/assessments/results';
 const RESULTS = ['results'];

@@ -6,7 +6,7 @@ import { showError } from '../errors.js';
 import { queryClient } from '../queryClient.js';
 
 const FEED_PATH = '/me/calendar-feed';
-const FEED_KEY = ['calendar-feed'];
+const FEED = ['calendarFeed'];
 const ANSWER = { answer: calendarFeedSchema };
 
 export const useSaveCalendarEntry = () =>
@@ -21,17 +21,17 @@ export const useSaveCalendarEntry = () =>
   });
 
 export const useCalendarFeed = () =>
-  useQuery({ queryKey: FEED_KEY, queryFn: () => api.get(FEED_PATH, ANSWER) });
+  useQuery({ queryKey: FEED, queryFn: () => api.get(FEED_PATH, ANSWER) });
 
 export const useMakeCalendarFeed = () =>
   useMutation({
     mutationFn: () => api.post(FEED_PATH, undefined, ANSWER),
-    onSuccess: feed => queryClient.setQueryData(FEED_KEY, feed),
+    onSuccess: feed => queryClient.setQueryData(FEED, feed),
     onError: showError,
   });
 
 export const useRevokeCalendarFeed = () =>
   useMutation({
     mutationFn: () => api.delete(FEED_PATH),
-    onSuccess: () => queryClient.setQueryData(FEED_KEY, { url: null }),
+    onSuccess: () => queryClient.setQueryData(FEED, { url: null }),
   });

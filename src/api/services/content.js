@@ -4,7 +4,8 @@ import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-qu
 import { useUser } from '../../store/account.js';
 import { api } from '../client.js';
 import { forgetOffline, keptOffline } from '../offlineCache.js';
-import { pagesOf, queryClient } from '../queryClient.js';
+import { pagesOf } from '../pages.js';
+import { queryClient } from '../queryClient.js';
 
 const COPIES = 'contentCopies';
 

@@ -2,7 +2,8 @@ import { contentItemSchema } from '@alento/domain/schemas/content.js';
 import { deskCardSchema } from '@alento/domain/schemas/contentRequests.js';
 import { keepPreviousData, useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
 import { api } from '../client.js';
-import { pagesOf, refresh } from '../queryClient.js';
+import { pagesOf } from '../pages.js';
+import { oncePerVisit, refresh } from '../queryClient.js';
 
 const DESK = '/review/content';
 const answer = contentItemSchema;
@@ -25,8 +26,7 @@ export const useItemToEdit = id =>
     queryKey: ['contentToEdit', id],
     queryFn: ({ signal }) => api.get(pathOf(id), { answer, signal }),
     enabled: Boolean(id),
-    staleTime: 'static',
-    gcTime: 0,
+    ...oncePerVisit,
   });
 
 export const useCreateDraft = () => useDeskMutation(draft => api.post(DESK, draft, { answer }));

@@ -1,11 +1,12 @@
 import { deviceSchema } from '@alento/domain/schemas/credentials.js';
 import { useInfiniteQuery, useMutation } from '@tanstack/react-query';
 import { api } from '../client.js';
-import { pagesOf, refresh } from '../queryClient.js';
+import { pagesOf } from '../pages.js';
+import { refresh } from '../queryClient.js';
 
 const onSettled = () => refresh('devices');
 
-export const useDevices = () =>
+export const useSignedInDevices = () =>
   useInfiniteQuery({
     queryKey: ['devices'],
     ...pagesOf('/me/devices', deviceSchema),

@@ -1,6 +1,7 @@
 import { moodEntrySchema } from '@alento/domain/schemas/mood.js';
 import { useInfiniteQuery } from '@tanstack/react-query';
-import { watchHolder } from '../../store/holder.js';
+import pLimit from 'p-limit';
+import { watchSignIn } from '../../store/account.js';
 import {
   dropUnsentMood,
   loadUnsentMood,
@@ -8,9 +9,9 @@ import {
   useUnsentMood,
 } from '../../store/unsentMood.js';
 import { api } from '../client.js';
-import { keptOffline, reportStorageFailure } from '../offlineCache.js';
-import { pagesOf } from '../queryClient.js';
-import { replaceInPages } from './cachedPages.js';
+import { reportStorageFailure } from '../errors.js';
+import { keptOffline } from '../offlineCache.js';
+import { pagesOf, replaceInPages } from '../pages.js';
 
 const MOOD = ['mood'];
 
@@ -27,13 +28,13 @@ const sendEdit = async ({ deleted, ...edit }) => {
   });
 };
 
-const sendQueue = async sameHolder => {
-  if (!sameHolder()) return;
+const sendQueue = async sameSignIn => {
+  if (!sameSignIn()) return;
   await loadUnsentMood();
   for (const edit of useUnsentMood.getState().edits) {
-    if (!sameHolder()) return;
+    if (!sameSignIn()) return;
     const [{ value: entry, reason: failure }] = await Promise.allSettled([sendEdit(edit)]);
-    if (!sameHolder() || failure?.code === 'offline') return;
+    if (!sameSignIn() || failure?.code === 'offline') return;
     if (failure) {
       noteMoodFailure(edit, failure);
     } else {
@@ -44,10 +45,9 @@ const sendQueue = async sameHolder => {
   }
 };
 
-let lastRound = Promise.resolve();
+const inTurn = pLimit(1);
 
 /** Sends every unsent edit, after any round under way. A refused one stays for the next round. */
 export const sendUnsentMood = () => {
-  const sameHolder = watchHolder();
-  lastRound = lastRound.then(() => sendQueue(sameHolder)).catch(reportStorageFailure);
+  inTurn(sendQueue, watchSignIn()).catch(reportStorageFailure);
 };

@@ -2,7 +2,8 @@ import { noticeSchema, pendingRemindersSchema } from '@alento/domain/schemas/not
 import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
 import { api } from '../client.js';
 import { keptOffline } from '../offlineCache.js';
-import { pagesOf, refresh } from '../queryClient.js';
+import { pagesOf } from '../pages.js';
+import { refresh } from '../queryClient.js';
 
 export const useNotices = () =>
   useInfiniteQuery({
@@ -24,4 +25,6 @@ export const usePendingReminders = ({ enabled }) =>
     queryFn: async ({ signal }) =>
       (await api.get('/reminders', { answer: pendingRemindersSchema, signal })).items,
     enabled,
+    // A browser's schedule ends with its page, and has to be made again with no connection too.
+    ...keptOffline,
   });

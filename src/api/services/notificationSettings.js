@@ -6,20 +6,20 @@ import { keptOffline } from '../offlineCache.js';
 import { queryClient, refresh } from '../queryClient.js';
 
 const PATH = '/me/notification-settings';
-const KEY = ['notification-settings'];
+const SETTINGS = ['notificationSettings'];
 const ANSWER = { answer: notificationSettingsSchema };
 
 export const useNotificationSettings = () =>
-  useQuery({ queryKey: KEY, queryFn: () => api.get(PATH, ANSWER), ...keptOffline });
+  useQuery({ queryKey: SETTINGS, queryFn: () => api.get(PATH, ANSWER), ...keptOffline });
 
 export const useChangeNotificationSettings = () =>
   useMutation({
-    mutationKey: KEY,
+    mutationKey: SETTINGS,
     // One at a time, so that the last tap wins.
     scope: { id: PATH },
     mutationFn: changes => api.patch(PATH, changes, ANSWER),
     onSuccess: settings => {
-      queryClient.setQueryData(KEY, settings);
+      queryClient.setQueryData(SETTINGS, settings);
       refresh('appointments');
     },
     onError: showError,
@@ -30,7 +30,7 @@ export const useUnsavedNotificationSettings = () =>
   Object.assign(
     {},
     ...useMutationState({
-      filters: { mutationKey: KEY, status: 'pending' },
+      filters: { mutationKey: SETTINGS, status: 'pending' },
       select: mutation => mutation.state.variables,
     }),
   );

@@ -5,7 +5,8 @@ import { ports } from '../../ports/index.js';
 import { keepUser, useUser } from '../../store/account.js';
 import { api } from '../client.js';
 import { showError } from '../errors.js';
-import { pagesOf, refresh } from '../queryClient.js';
+import { pagesOf } from '../pages.js';
+import { refresh } from '../queryClient.js';
 
 export const useRequestDeletion = () => {
   const user = useUser();

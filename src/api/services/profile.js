@@ -26,17 +26,12 @@ export const useCreateProfile = () =>
       }),
   });
 
-/** On a shared phone, a slow answer can arrive after the next person has signed in. */
-export const keepChangedUser = async user => {
-  if (user.id === useAccount.getState().user?.id) await keepUser(user);
-};
-
 /** Takes any of displayName, birthDate, timeZone, language and remindersEnabled. */
 export const useSaveProfile = () =>
   useMutation({
     mutationFn: changes => api.patch('/me', changes, { answer: userSchema }),
     onSuccess: async user => {
-      await keepChangedUser(user);
+      await keepUser(user);
       // The name, zone and language shape much of what the server answers.
       queryClient.invalidateQueries();
     },

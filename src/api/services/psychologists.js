@@ -5,7 +5,7 @@ import {
 import { MINUTE } from '@alento/domain/time.js';
 import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { api } from '../client.js';
-import { pagesOf } from '../queryClient.js';
+import { pagesOf } from '../pages.js';
 
 /** Asks again each minute while the list is `watched`, since other people take slots too. */
 export const usePsychologists = (filters, { watched }) =>

@@ -2,6 +2,8 @@ import { ticketSchema } from '@alento/domain/schemas/rooms.js';
 import { useQuery } from '@tanstack/react-query';
 import { findOpenCall } from '../../store/openCall.js';
 import { api } from '../client.js';
+import { reportStorageFailure } from '../errors.js';
+import { oncePerVisit } from '../queryClient.js';
 
 const newEntry = async id => ({
   ticket: await api.post(`/appointments/${id}/join-token`, undefined, { answer: ticketSchema }),
@@ -11,8 +13,7 @@ const newEntry = async id => ({
 export const useRoomEntry = id =>
   useQuery({
     queryKey: ['rooms', id],
-    queryFn: async () => (await findOpenCall(id)) ?? newEntry(id),
+    queryFn: async () => (await findOpenCall(id).catch(reportStorageFailure)) ?? newEntry(id),
     // One ticket serves the whole call, and past the session's end no other is issued.
-    staleTime: query => (query.state.data ? 'static' : 0),
-    gcTime: 0,
+    ...oncePerVisit,
   });

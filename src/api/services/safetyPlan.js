@@ -1,6 +1,5 @@
 import { safetyPlanSchema } from '@alento/domain/schemas/safetyPlan.js';
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { watchHolder } from '../../store/holder.js';
 import { api } from '../client.js';
 import { keptOffline } from '../offlineCache.js';
 import { queryClient } from '../queryClient.js';
@@ -16,9 +15,6 @@ export const useSafetyPlan = () =>
 
 export const useSaveSafetyPlan = () =>
   useMutation({
-    mutationFn: async draft => {
-      const sameHolder = watchHolder();
-      const plan = await api.put('/safety-plan', draft, { answer: safetyPlanSchema });
-      if (sameHolder()) queryClient.setQueryData(PLAN, plan);
-    },
+    mutationFn: draft => api.put('/safety-plan', draft, { answer: safetyPlanSchema }),
+    onSuccess: plan => queryClient.setQueryData(PLAN, plan),
   });

@@ -1,25 +1,20 @@
 import { savedCardSchema } from '@alento/domain/schemas/content.js';
-import { listOf } from '@alento/domain/schemas/fields.js';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { api } from '../client.js';
 import { showError } from '../errors.js';
 import { keptOffline } from '../offlineCache.js';
+import { fetchWholeList } from '../pages.js';
 import { queryClient } from '../queryClient.js';
 
-const queryKey = ['saved'];
-
-const fetchSaved = async (signal, after) => {
-  const { items, next } = await api.get('/saved', {
-    params: { after },
-    answer: listOf(savedCardSchema),
-    signal,
-  });
-  return next ? [...items, ...(await fetchSaved(signal, next))] : items;
-};
+const SAVED = ['saved'];
 
 /** Every page at once, since all of them have to be there offline. */
 export const useSaved = () =>
-  useQuery({ queryKey, queryFn: ({ signal }) => fetchSaved(signal), ...keptOffline });
+  useQuery({
+    queryKey: SAVED,
+    queryFn: ({ signal }) => fetchWholeList('/saved', savedCardSchema, { signal }),
+    ...keptOffline,
+  });
 
 /** Mutate with true to save the item, false to unsave it. */
 export const useSetSaved = contentId =>
@@ -28,6 +23,6 @@ export const useSetSaved = contentId =>
       saved
         ? api.post('/saved', { contentId })
         : api.delete('/saved', undefined, { params: { contentId } }),
-    onSuccess: () => queryClient.invalidateQueries({ queryKey }),
+    onSuccess: () => queryClient.invalidateQueries({ queryKey: SAVED }),
     onError: showError,
   });

@@ -5,9 +5,9 @@ import {
 } from '@alento/domain/schemas/credentials.js';
 import { userSchema } from '@alento/domain/schemas/users.js';
 import { useMutation, useQuery } from '@tanstack/react-query';
+import { keepUser } from '../../store/account.js';
 import { api } from '../client.js';
 import { refresh } from '../queryClient.js';
-import { keepChangedUser } from './profile.js';
 
 export const useSecurity = () =>
   useQuery({
@@ -27,7 +27,7 @@ export const useRequestAddressChange = () =>
 export const useChangeAddress = () =>
   useMutation({
     mutationFn: proved => api.put('/me/email', proved, { answer: userSchema }),
-    onSuccess: keepChangedUser,
+    onSuccess: keepUser,
   });
 
 export const useSetUpTwoStep = () =>

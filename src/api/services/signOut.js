@@ -1,7 +1,7 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { ports } from '../../ports/index.js';
-import { endSignIn, useAccount } from '../../store/account.js';
-import { showError } from '../errors.js';
+import { deviceIdOf, endSignIn, useAccount } from '../../store/account.js';
+import { showError, throwStorageFailure } from '../errors.js';
 import { refresh } from '../queryClient.js';
 import { send } from '../transport.js';
 
@@ -11,13 +11,13 @@ const UNTOLD = 'signed-out/';
 export const useSignOut = ({ keepUnsent } = {}) =>
   useMutation({
     mutationFn: async () => {
-      // This part of a refresh token can end the sign-in, but not continue it.
-      const [deviceId] = useAccount.getState().tokens.refreshToken.split('.');
+      const deviceId = deviceIdOf(useAccount.getState().tokens);
       await ports.storage
         .setItem(UNTOLD + deviceId, 'untold')
-        .finally(() => endSignIn({ keepUnsent }));
+        .finally(() => endSignIn({ keepUnsent }))
+        .catch(throwStorageFailure);
     },
-    onSuccess: () => refresh('signOuts'),
+    onSettled: () => refresh('signOuts'),
     onError: showError,
   });
 

@@ -1,6 +1,7 @@
 import { APP_LANGUAGES } from '@alento/domain/vocabulary.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { showError } from '../../api/errors.js';
 import { LANGUAGE_NAMES } from '../../config/i18n.js';
 import { chooseLanguage } from '../../store/language.js';
 import ChipsField from '../forms/ChipsField.jsx';
@@ -19,7 +20,7 @@ const LanguageSwitch = () => {
 
   const choose = language => {
     setOpen(false);
-    return chooseLanguage(language);
+    return chooseLanguage(language).catch(showError);
   };
 
   return (

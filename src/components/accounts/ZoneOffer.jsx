@@ -1,5 +1,6 @@
 import { lazy, Suspense } from 'react';
 import { useZoneOffer } from '../../hooks/accounts/useZoneOffer.js';
+import CrashGuard from '../layout/CrashGuard.jsx';
 
 const ZoneOfferCard = lazy(() => import('./ZoneOfferCard.jsx'));
 
@@ -7,9 +8,11 @@ const ZoneOffer = () => {
   const { zone, decline } = useZoneOffer();
   return (
     zone && (
-      <Suspense>
-        <ZoneOfferCard zone={zone} onDecline={decline} />
-      </Suspense>
+      <CrashGuard>
+        <Suspense>
+          <ZoneOfferCard zone={zone} onDecline={decline} />
+        </Suspense>
+      </CrashGuard>
     )
   );
 };

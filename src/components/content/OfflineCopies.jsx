@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { reportStorageFailure } from '../../api/offlineCache.js';
+import { reportStorageFailure } from '../../api/errors.js';
 import { keepOfflineCopies } from '../../api/services/content.js';
 import { useSaved } from '../../api/services/saved.js';
 

@@ -2,7 +2,7 @@ import { LOCK_DELAYS } from '@alento/domain/pin.js';
 import { MINUTE } from '@alento/domain/time.js';
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { reportStorageFailure } from '../../api/offlineCache.js';
+import { reportStorageFailure } from '../../api/errors.js';
 import { ports } from '../../ports/index.js';
 import { changeLock, lockNow } from '../../store/pin.js';
 import ChipsField from '../forms/ChipsField.jsx';

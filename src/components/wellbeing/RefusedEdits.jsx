@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { describeError } from '../../api/errors.js';
-import { reportStorageFailure } from '../../api/offlineCache.js';
+import { describeError, reportStorageFailure } from '../../api/errors.js';
 import { sendUnsentMood } from '../../api/services/mood.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { dropUnsentMood, useUnsentMood } from '../../store/unsentMood.js';

@@ -1,7 +1,7 @@
 import { sameZone } from '@alento/domain/time.js';
 import { listedDeviceZone } from '@alento/domain/zones.js';
 import { useQuery } from '@tanstack/react-query';
-import { reportStorageFailure } from '../../api/offlineCache.js';
+import { reportStorageFailure } from '../../api/errors.js';
 import { vault } from '../../store/vault.js';
 import { useFormat } from '../useFormat.js';
 

@@ -2,7 +2,7 @@ import { toMs } from '@alento/domain/time.js';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { reportStorageFailure } from '../../api/offlineCache.js';
+import { reportStorageFailure } from '../../api/errors.js';
 import { refresh } from '../../api/queryClient.js';
 import { createCall } from '../../call/call.js';
 import { ports } from '../../ports/index.js';

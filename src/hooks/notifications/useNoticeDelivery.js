@@ -2,7 +2,7 @@ import { isReminder } from '@alento/domain/reminders.js';
 import { toMs } from '@alento/domain/time.js';
 import { useEffect, useRef } from 'react';
 import { AppState } from 'react-native';
-import { ApiError, showError } from '../../api/errors.js';
+import { reportAlertFailure } from '../../api/errors.js';
 import { followNotices } from '../../api/followNotices.js';
 import { usePendingReminders } from '../../api/services/notices.js';
 import { usePushPermission } from '../../api/services/push.js';
@@ -14,8 +14,6 @@ import { showToast } from '../../store/toast.js';
 import { useNoticeWords } from './useNoticeWords.js';
 import { targetOf, useOpenNotice } from './useOpenNotice.js';
 
-const reportAlertFailure = () => showError(new ApiError({ code: 'device_alerts' }));
-
 const alertOf = (notice, words) => ({
   // A reminder has one id, whether the device's schedule or the server brings it.
   id: isReminder(notice) ? `${notice.kind}:${notice.appointmentId}` : notice.id,
@@ -26,15 +24,16 @@ const alertOf = (notice, words) => ({
 /** Keeps the device's own schedule of reminders the same as the server's. */
 export const useLocalReminders = () => {
   const wordsOf = useNoticeWords();
-  const { data: reminders } = usePendingReminders({ enabled: usePushPermission() === 'granted' });
+  const allowed = usePushPermission() === 'granted';
+  const { data: reminders } = usePendingReminders({ enabled: allowed });
   useEffect(() => {
-    if (!reminders) return;
+    if (!allowed || !reminders) return;
     const entries = reminders.map(reminder => ({
       alert: alertOf(reminder, wordsOf(reminder)),
       dueAt: toMs(reminder.dueAt),
     }));
     scheduleAlerts(entries).catch(reportAlertFailure);
-  }, [reminders, wordsOf]);
+  }, [allowed, reminders, wordsOf]);
 };
 
 /** Shows each notice as it arrives: through the system if it rings or the app is out of sight. */

@@ -3,7 +3,7 @@ import { toIso, toMs } from '@alento/domain/time.js';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as uuid } from 'uuid';
-import { ApiError } from '../../api/errors.js';
+import { ApiError, throwStorageFailure } from '../../api/errors.js';
 import { sendUnsentMood, useSavedMood } from '../../api/services/mood.js';
 import { now } from '../../store/clock.js';
 import { useOffline } from '../../store/connection.js';
@@ -31,9 +31,7 @@ export const useMood = () => {
     const replacedAt = toMs(latestByDate.get(date)?.editedAt ?? 0);
     const editedAt = toIso(Math.max(now(), replacedAt + 1));
     await queueMoodEdit({ ...fields, id: uuid(), date, editedAt, timeZone }).catch(
-      ({ message }) => {
-        throw new ApiError({ code: 'device_storage', message });
-      },
+      throwStorageFailure,
     );
     sendUnsentMood();
   };

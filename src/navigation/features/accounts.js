@@ -1,5 +1,6 @@
 import { ROLES } from '@alento/domain/vocabulary.js';
 import { lazy } from 'react';
+import AccountSync from '../../components/accounts/AccountSync.jsx';
 import { EVERYONE } from '../audiences.js';
 
 export default {
@@ -84,10 +85,5 @@ export default {
       component: lazy(() => import('../../screens/account/Devices.jsx')),
     },
   ],
-  overlays: [
-    {
-      audience: EVERYONE,
-      component: lazy(() => import('../../components/accounts/AccountSync.jsx')),
-    },
-  ],
+  overlays: [{ audience: EVERYONE, component: AccountSync }],
 };

@@ -1,20 +1,18 @@
 import { lazy } from 'react';
 
-const audience = ['client', 'psychologist'];
-
 export default {
   screens: [
     {
       name: 'VideoRoom',
       path: 'room/:id',
-      audience,
+      audience: ['client', 'psychologist'],
       immersive: true,
       component: lazy(() => import('../../screens/call/VideoRoom.jsx')),
     },
     {
       name: 'DeviceCheck',
       path: 'device-check',
-      audience,
+      audience: ['client', 'psychologist'],
       component: lazy(() => import('../../screens/call/DeviceCheck.jsx')),
     },
   ],

@@ -1,4 +1,5 @@
 import { lazy } from 'react';
+import OfflineCopies from '../../components/content/OfflineCopies.jsx';
 
 export default {
   screens: [
@@ -34,10 +35,5 @@ export default {
       component: lazy(() => import('../../screens/reviewer/ContentEditor.jsx')),
     },
   ],
-  overlays: [
-    {
-      audience: ['client'],
-      component: lazy(() => import('../../components/content/OfflineCopies.jsx')),
-    },
-  ],
+  overlays: [{ audience: ['client'], component: OfflineCopies }],
 };

@@ -1,5 +1,6 @@
 import { ROLES } from '@alento/domain/vocabulary.js';
 import { lazy } from 'react';
+import NoticeDelivery from '../../components/notifications/NoticeDelivery.jsx';
 import { EVERYONE } from '../audiences.js';
 
 export default {
@@ -17,10 +18,5 @@ export default {
       component: lazy(() => import('../../screens/NotificationSettings.jsx')),
     },
   ],
-  overlays: [
-    {
-      audience: EVERYONE,
-      component: lazy(() => import('../../components/notifications/NoticeDelivery.jsx')),
-    },
-  ],
+  overlays: [{ audience: EVERYONE, component: NoticeDelivery }],
 };

@@ -36,6 +36,5 @@ export default {
       component: lazy(() => import('../../screens/reviewer/StaffRecord.jsx')),
     },
   ],
-  // Not lazy: it must be ready the instant the app leaves the screen.
   overlays: [{ audience: ROLES, component: Curtain }],
 };

@@ -1,31 +1,59 @@
 import { lazy } from 'react';
+import WellbeingSync from '../../components/wellbeing/WellbeingSync.jsx';
 import Help from '../../screens/Help.jsx';
 import { EVERYONE } from '../audiences.js';
-
-const forClient = (name, path, load) => ({
-  name,
-  path,
-  audience: ['client'],
-  component: lazy(load),
-});
 
 export default {
   screens: [
     {
-      ...forClient('Wellbeing', 'wellbeing', () => import('../../screens/Wellbeing.jsx')),
+      name: 'Wellbeing',
+      path: 'wellbeing',
+      audience: ['client'],
       tabIcon: 'leaf',
+      component: lazy(() => import('../../screens/Wellbeing.jsx')),
     },
-    forClient('MoodDiary', 'check-ins', () => import('../../screens/MoodDiary.jsx')),
-    forClient('CheckIn', 'check-ins/:date', () => import('../../screens/CheckIn.jsx')),
-    forClient('Assessment', 'questions/:number', () => import('../../screens/Assessment.jsx')),
-    forClient('AssessmentResults', 'results', () => import('../../screens/AssessmentResults.jsx')),
-    forClient(
-      'AssessmentResult',
-      'results/:id',
-      () => import('../../screens/AssessmentResult.jsx'),
-    ),
-    forClient('SafetyPlan', 'plan', () => import('../../screens/SafetyPlan.jsx')),
-    forClient('EditSafetyPlan', 'plan/edit', () => import('../../screens/EditSafetyPlan.jsx')),
+    {
+      name: 'MoodDiary',
+      path: 'check-ins',
+      audience: ['client'],
+      component: lazy(() => import('../../screens/MoodDiary.jsx')),
+    },
+    {
+      name: 'CheckIn',
+      path: 'check-ins/:date',
+      audience: ['client'],
+      component: lazy(() => import('../../screens/CheckIn.jsx')),
+    },
+    {
+      name: 'Assessment',
+      path: 'questions/:number',
+      audience: ['client'],
+      component: lazy(() => import('../../screens/Assessment.jsx')),
+    },
+    {
+      name: 'AssessmentResults',
+      path: 'results',
+      audience: ['client'],
+      component: lazy(() => import('../../screens/AssessmentResults.jsx')),
+    },
+    {
+      name: 'AssessmentResult',
+      path: 'results/:id',
+      audience: ['client'],
+      component: lazy(() => import('../../screens/AssessmentResult.jsx')),
+    },
+    {
+      name: 'SafetyPlan',
+      path: 'plan',
+      audience: ['client'],
+      component: lazy(() => import('../../screens/SafetyPlan.jsx')),
+    },
+    {
+      name: 'EditSafetyPlan',
+      path: 'plan/edit',
+      audience: ['client'],
+      component: lazy(() => import('../../screens/EditSafetyPlan.jsx')),
+    },
     {
       name: 'Help',
       path: 'help',
@@ -34,10 +62,5 @@ export default {
       component: Help,
     },
   ],
-  overlays: [
-    {
-      audience: ['client'],
-      component: lazy(() => import('../../components/wellbeing/WellbeingSync.jsx')),
-    },
-  ],
+  overlays: [{ audience: ['client'], component: WellbeingSync }],
 };

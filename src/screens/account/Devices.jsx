@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDevices, useSignOutOtherDevices } from '../../api/services/devices.js';
+import { useSignedInDevices, useSignOutOtherDevices } from '../../api/services/devices.js';
 import DeviceCard from '../../components/accounts/DeviceCard.jsx';
 import ConfirmSheet from '../../components/layout/ConfirmSheet.jsx';
 import Loaded from '../../components/layout/Loaded.jsx';
@@ -9,7 +9,7 @@ import { Button, Stack, Text } from '../../components/ui/index.js';
 
 const Devices = () => {
   const { t } = useTranslation();
-  const query = useDevices();
+  const query = useSignedInDevices();
   const signOutOthers = useSignOutOtherDevices();
   const [asking, setAsking] = useState(false);
   const close = () => setAsking(false);

@@ -48,6 +48,7 @@ export const createDevice = (serverUrl, overrides) => ({
   deviceLanguages: ['en-GB'],
   accounts: serverAccounts,
   network: scriptedNetwork(),
+  reload: null,
   storage: memoryStorage(),
   secureStore: memorySecureStore(),
   cipher,
