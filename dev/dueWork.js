@@ -25,13 +25,14 @@ export const runDueWork = async services => {
   await runQueuedJobs(services);
 };
 
+/** Real time never runs backwards, so a stored next free slot only knows when it will get old. */
+export const forgetNextFreeSlots = ({ db }) =>
+  db.run(sql`UPDATE psychologists SET next_free_stale_at = 'epoch'`);
+
 /** Sets the movable clock, and does the work that is then due. */
 export const moveClock = async (services, instant, options) => {
   const before = services.clock.now();
   services.clock.set(instant, options);
-  // Real time never runs backwards, so a stored next free slot only knows when it will get old.
-  if (services.clock.now() < before) {
-    await services.db.run(sql`UPDATE psychologists SET next_free_stale_at = 'epoch'`);
-  }
+  if (services.clock.now() < before) await forgetNextFreeSlots(services);
   await runDueWork(services);
 };

@@ -1,10 +1,12 @@
 import closeWithGrace from 'close-with-grace';
+import { sweepNextFree } from '../server/availability/nextFree.js';
 import { prepareFeatures } from '../server/features.js';
 import { createLog } from '../server/infrastructure/log.js';
 import { startJobs } from '../server/jobs.js';
 import { watchBrowserEntry } from './buildBrowserEntry.js';
 import { DEV_DATABASE_URL, ensureDatabase } from './database.js';
 import { loadDemoOnce } from './demo/index.js';
+import { forgetNextFreeSlots } from './dueWork.js';
 import { TEST_LOGINS, TEST_PASSWORD } from './logins.js';
 import { localPath, startDevStack } from './stack.js';
 
@@ -25,6 +27,9 @@ const [stack, watcher] = await Promise.all([
 ]);
 await prepareFeatures(stack.services);
 await loadDemoOnce(stack.services);
+// The last run may have left the clock in the future.
+await forgetNextFreeSlots(stack.services);
+await sweepNextFree(stack.services);
 const jobs = await startJobs(stack.services);
 
 console.log(`

@@ -45,3 +45,17 @@ export const collide = (a, b) =>
 export const shiftsForClient = (series, timeZone, clientZone) =>
   localTime(nextStart(series, timeZone), clientZone) !==
   localTime(nextStart(movedBy(-1, series), timeZone), clientZone);
+
+/**
+ * Sorts a psychologist's open series into those `kept`, under their new local time, and those
+ * `lost` by moving to the zone. Around a clock change two hours can become one; the older keeps it.
+ */
+export const afterZoneChange = (openSeries, hours, timeZone) => {
+  const [kept, lost] = [[], []];
+  for (const series of openSeries) {
+    const moved = inNewZone(series, timeZone);
+    const taken = kept.some(other => other.status === 'accepted' && collide(other, moved));
+    (fitsHours(moved, hours) && !taken ? kept : lost).push(moved);
+  }
+  return { kept, lost };
+};

@@ -3,6 +3,7 @@ import { setFlagsFromString } from 'node:v8';
 import closeWithGrace from 'close-with-grace';
 import { createApp } from './app.js';
 import { prepareFeatures } from './features.js';
+import { checkDataKey } from './infrastructure/dataKey.js';
 import { createLog } from './infrastructure/log.js';
 import { startJobs } from './jobs.js';
 import { listen } from './listen.js';
@@ -22,6 +23,7 @@ const log = createLog('info');
 const services = await openServices({ settings, log }).catch(
   giveUp('Check that PostgreSQL is running, DATABASE_URL is right and its user owns the database.'),
 );
+await checkDataKey(services).catch(giveUp('Give it the original key.'));
 await prepareFeatures(services).catch(giveUp('Check that MEDIA_DIR can be written to.'));
 const server = await listen(
   createApp(services, fileURLToPath(new URL('../dist/web', import.meta.url))),

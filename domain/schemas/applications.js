@@ -1,6 +1,6 @@
 import * as z from 'zod';
-import { APPROACHES, SPECIALTIES, SPOKEN_LANGUAGES } from '../vocabulary.js';
-import { choice, id, instant, line, paragraphs } from './fields.js';
+import { APPROACHES, SPECIALTIES } from '../vocabulary.js';
+import { choice, id, instant, line, paragraphs, spokenLanguage } from './fields.js';
 import { MAX_PRICE_CENTS, psychologistSchema, searchText, typedPrice } from './psychologists.js';
 
 export const MAX_BIO_LENGTH = 2000;
@@ -13,18 +13,19 @@ export const REVIEW_QUEUES = ['waiting', 'approved', 'suspended', 'rejected'];
 
 export const credentialFileName = mediaType => `credential.${mediaType.split('/')[1]}`;
 
-const someOf = ids =>
+const someOf = item =>
   z
-    .array(choice(ids))
+    .array(item)
     .min(1)
+    .max(30)
     .overwrite(chosen => [...new Set(chosen)]);
 
 export const applicationProfileSchema = z.object({
   registrationNumber: line(60).min(1),
   bio: paragraphs(MAX_BIO_LENGTH).min(1),
-  specialties: someOf(SPECIALTIES),
+  specialties: someOf(choice(SPECIALTIES)),
   approach: choice(APPROACHES),
-  languages: someOf(SPOKEN_LANGUAGES),
+  languages: someOf(spokenLanguage),
   priceCents: z.int().min(0).max(MAX_PRICE_CENTS),
 });
 

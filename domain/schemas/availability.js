@@ -48,9 +48,9 @@ export const daysOffSchema = today =>
     .transform(({ first, last }) => datesFromTo(first, last));
 
 export const availabilityChangeSchema = z.object({
-  sessionMinutes: z.int().min(15).max(180).default(50),
   blocks: z.array(blockSchema).max(70, { abort: true }).superRefine(refuseOverlaps),
   // What is left out stays as it is.
+  sessionMinutes: z.int().min(15).max(180).optional(),
   blockedDates: z.array(calendarDate).max(MAX_BLOCKED_DATES).optional(),
   timeOff: z.array(timeOffSchema).max(100).optional(),
   acceptingNewClients: z.boolean().optional(),

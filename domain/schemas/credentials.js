@@ -34,7 +34,7 @@ export const passwordSignInSchema = z.object({
 });
 
 export const codeSignInSchema = provedAddressSchema.extend({
-  password: newPassword.optional(),
+  password: newPassword.nullish(),
   twoStepCode: twoStepCode.optional(),
 });
 

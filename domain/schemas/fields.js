@@ -2,6 +2,7 @@
 // problems.js.
 import * as z from 'zod';
 import { knownZone, toIso } from '../time.js';
+import { APP_LANGUAGES } from '../vocabulary.js';
 
 // Control characters other than tab and line feed, and halves of a surrogate pair.
 // eslint-disable-next-line no-control-regex
@@ -27,6 +28,16 @@ export const choice = ids =>
     },
     z.enum(ids, 'choose_one'),
   );
+
+/** A language tag. Regions fold into the language, so "pt" and "pt-PT" both find "pt-BR". */
+export const spokenLanguage = z
+  .string()
+  .trim()
+  .regex(/^[a-zA-Z]{2,3}([-_][a-zA-Z0-9]{2,8}){0,2}$/, 'choose_one')
+  .overwrite(tag => {
+    const [language] = tag.toLowerCase().split(/[-_]/);
+    return APP_LANGUAGES.find(known => known.split('-')[0] === language) ?? language;
+  });
 
 export const id = z.guid().toLowerCase();
 

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { parsePrice } from '../money.js';
-import { APPROACHES, SPECIALTIES, SPOKEN_LANGUAGES } from '../vocabulary.js';
-import { choice, id, instant, line, oneOrMany, wholeNumberText } from './fields.js';
+import { APPROACHES, SPECIALTIES } from '../vocabulary.js';
+import { choice, id, instant, line, oneOrMany, wholeNumberText, spokenLanguage } from './fields.js';
 
 export const MAX_PRICE_CENTS = 1_000_000_00;
 
@@ -36,7 +36,7 @@ export const findFiltersSchema = z
     q: searchText,
     specialty: oneOrMany(choice(SPECIALTIES), SPECIALTIES.length),
     approach: choice(APPROACHES),
-    language: choice(SPOKEN_LANGUAGES),
+    language: spokenLanguage,
     minPriceCents: wholeNumberText(MAX_PRICE_CENTS),
     maxPriceCents: wholeNumberText(MAX_PRICE_CENTS),
     availableThisWeek: z.stringbool(),

@@ -30,7 +30,13 @@ export const joinFrameSchema = frame('join', {
   resume: z.boolean().optional(),
 });
 
-const description = { sdp: z.string().min(1), link: id.optional(), round: z.int().optional() };
+// Some WebRTC libraries hand over a whole description, or a candidate's bare text.
+const sdp = z.string().min(1);
+const description = {
+  sdp: sdp.or(z.object({ type: z.string().optional(), sdp })),
+  link: id.optional(),
+  round: z.int().optional(),
+};
 
 const candidate = z.looseObject({
   candidate: z.string().max(1000).optional(),
@@ -42,7 +48,7 @@ const candidate = z.looseObject({
 export const roomFrameSchema = z.discriminatedUnion('type', [
   frame('offer', description),
   frame('answer', description),
-  frame('ice', { candidate: candidate.nullable() }),
+  frame('ice', { candidate: candidate.or(z.string().max(1000)).nullable() }),
   frame('renegotiate'),
   frame('sending', { audio: z.boolean(), video: z.boolean() }),
   frame('chat', { id: id.optional(), ...chatSchema.shape }),

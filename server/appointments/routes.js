@@ -7,15 +7,13 @@ import {
 } from '@alento/domain/schemas/appointments.js';
 import { choice, id, instant, line, listOf } from '@alento/domain/schemas/fields.js';
 import * as z from 'zod';
-import { only } from '../http/access.js';
+import { anyRole, only } from '../http/access.js';
 import { answers, body, headers, query } from '../http/contract.js';
 import { cursor, wholeList } from '../http/paging.js';
 import { announceAbsence } from './attendance.js';
 import { bookSession, rescheduleSession } from './bookSession.js';
 import { cancelSession, cancelSessions } from './cancelSession.js';
 import { readSession, readSessions } from './readSessions.js';
-
-const participant = only('client', 'psychologist');
 
 const retriable = headers(z.object({ 'idempotency-key': line(200).min(1).optional() }));
 const withRetryKey = ({ 'idempotency-key': idempotencyKey, ...request }) => ({
@@ -33,7 +31,7 @@ const filtersSchema = z.object({
 export const routes = (router, services) => {
   router.get(
     '/appointments',
-    participant,
+    only('client', 'psychologist'),
     query(filtersSchema),
     answers(200, "The caller's sessions", listOf(appointmentSchema)),
     async (req, res) => {
@@ -54,7 +52,7 @@ export const routes = (router, services) => {
 
   router.get(
     '/appointments/:id',
-    participant,
+    anyRole,
     answers(200, 'One session', appointmentSchema),
     async (req, res) => {
       res.json(await readSession(services, req.user, req.params.id));
@@ -75,7 +73,7 @@ export const routes = (router, services) => {
 
   router.post(
     '/appointments/:id/cancel',
-    participant,
+    anyRole,
     body(cancellationSchema),
     answers(200, 'Cancel a session; a psychologist must give a reason', appointmentSchema),
     async (req, res) => {

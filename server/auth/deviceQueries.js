@@ -6,16 +6,21 @@ const REFRESH_LIFE = sql`interval '90 days'`;
 export const insertDevice = (db, accountId, { system, browser }) =>
   db.one(sql`
     INSERT INTO devices (account_id, system, browser) VALUES (${accountId}, ${system}, ${browser})
-    RETURNING id`);
+    RETURNING id, listed_id`);
 
 /** The caller's own device first, then the 99 most recently used. */
 export const listDevices = (db, accountId, currentId = null) =>
   db.many(sql`
-    SELECT id, system, browser, signed_in_at, last_seen_at,
+    SELECT listed_id AS id, system, browser, signed_in_at, last_seen_at,
       id IS NOT DISTINCT FROM ${currentId} AS current
     FROM devices WHERE account_id = ${accountId}
     ORDER BY current DESC, last_seen_at DESC
     LIMIT 100`);
+
+export const findListedDevice = (db, accountId, listedId) =>
+  db.one(sql`
+    SELECT id AS device_id, account_id FROM devices
+    WHERE account_id = ${accountId} AND listed_id = ${listedId}`);
 
 export const lockDevice = (tx, id) =>
   tx.one(sql`SELECT id AS device_id, account_id FROM devices WHERE id = ${id} FOR UPDATE`);

@@ -4,7 +4,7 @@ import { randomInt } from 'node:crypto';
 import { CODE_LENGTH, CODE_MINUTES } from '@alento/domain/schemas/credentials.js';
 import { invalidInput, Refusal } from '../http/errors.js';
 import { digestOf } from '../infrastructure/digest.js';
-import { sendMail } from '../mail/sendMail.js';
+import { isUndeliverable, sendMail } from '../mail/sendMail.js';
 import { deleteClaim, deleteCode, replaceCode, tryCode } from './codeQueries.js';
 import { CODES_PER_ADDRESS, CODES_PER_NETWORK, limitFailures, WRONG_CODES } from './limits.js';
 
@@ -16,7 +16,7 @@ const digestsOf = (settings, { email, deviceId = 'any' }, code) => ({
 });
 
 const refusalFor = mailError =>
-  mailError.command === 'RCPT TO' && mailError.responseCode >= 500
+  isUndeliverable(mailError)
     ? invalidInput({ email: 'undeliverable' })
     : new Refusal(503, 'mail_unavailable', 'The code could not be sent. Try again shortly.');
 

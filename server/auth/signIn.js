@@ -2,10 +2,10 @@ import { unauthorized } from '../http/errors.js';
 import { FAILURES_PER_NETWORK, limitFailures } from './limits.js';
 import { codeMatches, spendCode } from './mailedCodes.js';
 import { accountWithPassword, hashPassword, refuseCommonPassword } from './passwords.js';
-import { ensureAccount, findAccount, holdPassword, updatePassword } from './queries.js';
+import { ensureAccount, findAccount, holdPassword } from './queries.js';
+import { replacePassword } from './replacePassword.js';
 import { secondStepProblem } from './secondStep.js';
 import { signInDevice } from './signInDevice.js';
-import { signOutDevices } from './signOutDevices.js';
 
 const wrongPassword = () => unauthorized('wrong_credentials', 'The address or password is wrong.');
 const wrongCode = () => unauthorized('wrong_code', 'The code is wrong or no longer works.');
@@ -42,10 +42,7 @@ export const signInWithCode = (services, { email, code, password, twoStepCode },
     return services.db.transaction(async tx => {
       if (!(await spendCode(services, tx, { email }, code))) throw wrongCode();
       const accountId = await ensureAccount(tx, email);
-      if (passwordHash) {
-        await updatePassword(tx, accountId, passwordHash);
-        await signOutDevices(services, tx, accountId);
-      }
+      if (passwordHash) await replacePassword(services, tx, { id: accountId }, passwordHash);
       return signInDevice(services, tx, accountId, visitor.userAgent);
     });
   });

@@ -1,5 +1,11 @@
 import { notFound } from '../http/errors.js';
-import { deleteDevice, deleteDevices, deleteLapsedDevices, lockDevice } from './deviceQueries.js';
+import {
+  deleteDevice,
+  deleteDevices,
+  deleteLapsedDevices,
+  findListedDevice,
+  lockDevice,
+} from './deviceQueries.js';
 
 /** Published whenever the device is signed out, so that its open sockets can close. */
 export const signedOutTopic = deviceId => `signed-out:${deviceId}`;
@@ -17,9 +23,16 @@ export const signOutDevice = async (services, tx, { accountId, deviceId }) => {
 export const signOutDevices = async (services, tx, accountId, { except = null } = {}) =>
   announceSignOut(services, tx, await deleteDevices(tx, accountId, except));
 
+export const signOutListedDevice = (services, accountId, listedId) =>
+  services.db.transaction(async tx => {
+    const device = await findListedDevice(tx, accountId, listedId);
+    if (!device) throw notFound();
+    await signOutDevice(services, tx, device);
+  });
+
 /**
  * Needs no token, because a device that signs out offline destroys its tokens and tells us later.
- * Only the account's own devices know the id. Repeating it is harmless.
+ * Only the device itself knows its id. Repeating it is harmless.
  */
 export const acceptSignOut = (services, deviceId) =>
   services.db.transaction(async tx => {

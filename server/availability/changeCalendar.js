@@ -17,11 +17,14 @@ const tellWaitlist = async (services, tx, before, after) => {
   const newcomers = gainsSlot(asSeenByNewClient(before), asSeenByNewClient(after), now);
   if (!existing && !newcomers) return;
 
+  const stillBooked = new Set(after.booked.map(({ id }) => id));
+  const freedSessionIds = before.booked.map(({ id }) => id).filter(id => !stillBooked.has(id));
   const quietSince = new Date(now - DAY);
   const waiting = await claimWaitingClients(tx, psychologistId, {
     existing,
     newcomers,
     quietSince,
+    freedSessionIds,
     now,
   });
   await notifyAll(

@@ -11,11 +11,19 @@ export const removeFromWaitlist = (db, { clientId, psychologistId }) =>
     sql`DELETE FROM waitlist WHERE psychologist_id = ${psychologistId} AND client_id = ${clientId}`,
   );
 
-/** Marks and gives the waiting clients of the chosen kinds who were not told since `quietSince`. */
-export const claimWaitingClients = (tx, psychologistId, { existing, newcomers, quietSince, now }) =>
+/**
+ * Marks and gives the waiting clients of the chosen kinds who were not told since `quietSince`,
+ * except those whose own session was just given up.
+ */
+export const claimWaitingClients = (
+  tx,
+  psychologistId,
+  { existing, newcomers, quietSince, freedSessionIds, now },
+) =>
   tx.many(sql`
     UPDATE waitlist SET notified_at = ${now}
     WHERE psychologist_id = ${psychologistId} AND (notified_at IS NULL OR notified_at <= ${quietSince})
+      AND client_id NOT IN (SELECT client_id FROM appointments WHERE id = ANY (${freedSessionIds}))
       AND CASE WHEN ${isExistingClient(sql`waitlist.client_id`, psychologistId)}
         THEN ${existing}::boolean ELSE ${newcomers}::boolean END
     RETURNING client_id`);

@@ -2,6 +2,7 @@ import { email } from '@alento/domain/schemas/fields.js';
 import { makeReviewer } from '../auth/makeReviewer.js';
 import { openDatabase } from '../db/database.js';
 import { migrate } from '../db/migrate.js';
+import { realClock } from '../infrastructure/clock.js';
 import { createLog } from '../infrastructure/log.js';
 
 const addReviewer = async (databaseUrl, [typed, ...others]) => {
@@ -15,8 +16,7 @@ const addReviewer = async (databaseUrl, [typed, ...others]) => {
   const log = createLog('warn');
   await migrate(databaseUrl, log);
   const db = openDatabase(databaseUrl, log);
-  const clock = { now: () => new Date() };
-  const { role } = await makeReviewer({ db, clock }, address).finally(db.close);
+  const { role } = await makeReviewer({ db, clock: realClock }, address).finally(db.close);
   if (role !== 'reviewer') {
     throw new Error(`${address} belongs to a ${role}. A reviewer needs an address of their own.`);
   }

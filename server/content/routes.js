@@ -51,7 +51,7 @@ export const libraryRoutes = (router, services) => {
   router.get(
     '/videos/:id',
     anyone,
-    answers(200, "The file behind an item's videoUrl, whole or by range", 'video/*'),
+    answers([200, 206], "The file behind an item's videoUrl, whole or by range", 'video/*'),
     async (req, res) => {
       res.sendFile(await videoFileFor(services, req.params.id), {
         root: services.settings.mediaDir,

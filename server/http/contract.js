@@ -13,9 +13,13 @@ export const parsed = (schema, input) => {
   return data;
 };
 
-const validating = (part, schema) =>
+// A form's empty field arrives as `?name=`, which means the same as leaving it out.
+const withoutBlanks = values =>
+  Object.fromEntries(Object.entries(values).filter(([, value]) => value !== ''));
+
+const validating = (part, schema, tidy = values => values) =>
   promising({ [part]: schema }, (req, res, next) => {
-    req.valid = { ...req.valid, ...parsed(schema, req[part] ?? {}) };
+    req.valid = { ...req.valid, ...parsed(schema, tidy(req[part] ?? {})) };
     next();
   });
 
@@ -24,10 +28,13 @@ export const body = (schema, limit = '100kb') => [
   express.json({ limit }),
   validating('body', schema),
 ];
-export const query = schema => validating('query', schema);
+export const query = schema => validating('query', schema, withoutBlanks);
 export const headers = schema => validating('headers', schema);
 
-/** `shape` is a zod schema, a media type for answers that are not JSON, or nothing for no body. */
+/**
+ * `status` may be a list. `shape` is a zod schema, a media type for answers that are not JSON, or
+ * nothing for no body.
+ */
 export const answers = (status, summary, shape) =>
   promising({ summary, answer: { status, shape } }, (req, res, next) => next());
 

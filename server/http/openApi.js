@@ -57,6 +57,7 @@ const AUDIENCES = {
 
 const operationOf = route => {
   const { path, summary, access, answer } = route;
+  const success = { description: 'Success', content: answer.shape && contentOf(answer.shape) };
   return {
     tags: [path.split('/')[1]],
     summary,
@@ -69,7 +70,7 @@ const operationOf = route => {
     ],
     requestBody: requestBodyOf(route),
     responses: {
-      [answer.status]: { description: 'Success', content: answer.shape && contentOf(answer.shape) },
+      ...Object.fromEntries([answer.status].flat().map(status => [status, success])),
       default: { $ref: '#/components/responses/Refusal' },
     },
   };

@@ -1,17 +1,17 @@
 import { DAY, localDate } from '@alento/domain/time.js';
 import {
-  deleteAbsencesBefore,
+  deleteTimeOffBefore,
   deleteDeliveredMessages,
   deleteExpiredRateLimits,
 } from './queries.js';
 import { deleteSpentJobs, unlockAbandonedJobs } from './queue.js';
 
-const ABSENCES_KEPT_FOR = 30 * DAY;
+const TIME_OFF_KEPT_FOR = 30 * DAY;
 
 export const dropExpiredRows = async ({ db, clock }) => {
   await deleteDeliveredMessages(db);
   await deleteExpiredRateLimits(db);
-  await deleteAbsencesBefore(db, localDate(clock.now() - ABSENCES_KEPT_FOR, 'UTC'));
+  await deleteTimeOffBefore(db, localDate(clock.now() - TIME_OFF_KEPT_FOR, 'UTC'));
 };
 
 export const tidyQueue = async ({ db }) => {

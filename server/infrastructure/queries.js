@@ -16,7 +16,7 @@ export const deleteDeliveredMessages = db =>
 export const deleteExpiredRateLimits = db =>
   db.run(sql`DELETE FROM rate_limits WHERE expire < ${Date.now()}`);
 
-export const deleteAbsencesBefore = (db, date) =>
+export const deleteTimeOffBefore = (db, date) =>
   db.run(sql`
     WITH dates AS (DELETE FROM blocked_dates WHERE date < ${date})
     DELETE FROM time_off WHERE date < ${date}`);

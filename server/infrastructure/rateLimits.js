@@ -2,6 +2,8 @@ import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 import { tooManyRequests } from '../http/errors.js';
 import { digestOf } from './digest.js';
 
+export const limitKeyOf = (settings, who) => digestOf(settings, who).toString('base64url');
+
 /**
  * Gives `limit({ name, tries, seconds }, who)`, which counts one try and throws a 429 past the last.
  * It resolves with a function that takes the try back, for limits that count only failures.
@@ -19,7 +21,7 @@ export const createRateLimit =
       points: tries,
       duration: seconds,
     });
-    const key = digestOf(settings, who).toString('base64url');
+    const key = limitKeyOf(settings, who);
     try {
       await limiter.consume(key);
       return () => limiter.reward(key);

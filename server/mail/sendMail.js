@@ -12,3 +12,7 @@ export const sendMail = ({ mailer }, { language = 'en', template, values, ...fie
     headers: { 'Auto-Submitted': 'auto-generated' },
     ...fields,
   });
+
+/** The address or the message was refused for good. Any other failure is worth another try. */
+export const isUndeliverable = ({ command, responseCode }) =>
+  ['RCPT TO', 'DATA'].includes(command) && responseCode >= 500;

@@ -3,7 +3,7 @@
 import { remindersAhead } from '@alento/domain/reminders.js';
 import { queueMail } from './mailNotices.js';
 import { insertNotices } from './queries/inbox.js';
-import { insertReminders } from './queries/reminders.js';
+import { deleteReminders, insertReminders } from './queries/reminders.js';
 
 /** Sends notices every way we own: to the inbox, live to open apps, and by mail. */
 export const notifyAll = async ({ clock, push }, tx, notices) => {
@@ -31,7 +31,6 @@ const toBothPeople = ({ id, clientId, psychologistId, startsAt }, { actorId, ...
     ...details,
   }));
 
-// Those of a session that is cancelled or moved stay until they are due, and are dropped then.
 const setReminders = ({ clock }, tx, appointment) =>
   insertReminders(tx, appointment.id, remindersAhead(appointment, clock.now()));
 
@@ -44,6 +43,7 @@ export const announceBooking = async (services, tx, appointment) => {
 
 export const announceReschedule = async (services, tx, previous, next) => {
   const move = { kind: 'rescheduled', actorId: next.clientId, previousStartsAt: previous.startsAt };
+  await deleteReminders(tx, [previous]);
   await setReminders(services, tx, next);
   await notifyAll(services, tx, toBothPeople(next, move));
 };
@@ -54,5 +54,7 @@ const cancellationNotices = appointment => {
   return toBothPeople(appointment, { kind: 'cancelled', actorId });
 };
 
-export const announceCancellations = (services, tx, appointments) =>
-  notifyAll(services, tx, appointments.flatMap(cancellationNotices));
+export const announceCancellations = async (services, tx, appointments) => {
+  await deleteReminders(tx, appointments);
+  await notifyAll(services, tx, appointments.flatMap(cancellationNotices));
+};

@@ -2,7 +2,7 @@
 // dies with its process loses nothing: the next sweep queues another.
 import { DAY } from '@alento/domain/time.js';
 import { enqueue } from '../infrastructure/queue.js';
-import { sendMail } from '../mail/sendMail.js';
+import { isUndeliverable, sendMail } from '../mail/sendMail.js';
 import { deservesMail, noticeMail } from './noticeMail.js';
 import {
   abandonFailedMail,
@@ -21,10 +21,6 @@ const queueWaitingMail = async db => {
   if (await isMailWaiting(db)) await queueMail(db);
 };
 
-// Any other refusal, such as of our own sign-in, can be mended at our end and is worth retrying.
-const isRefusedAddress = ({ command, responseCode }) =>
-  command === 'RCPT TO' && responseCode >= 500;
-
 /** Tells whether the notice is done with. */
 const tryMailing = async (services, notice) => {
   if (!deservesMail(notice, services.clock.now())) return true;
@@ -33,7 +29,7 @@ const tryMailing = async (services, notice) => {
     return true;
   } catch (err) {
     services.log.warn({ err }, 'mail not sent');
-    return isRefusedAddress(err);
+    return isUndeliverable(err);
   }
 };
 

@@ -3,7 +3,7 @@ import { discardCode } from '../auth/mailedCodes.js';
 import { lockUser } from '../auth/queries.js';
 import { signOutDevices } from '../auth/signOutDevices.js';
 import { notFound } from '../http/errors.js';
-import { digestOf } from '../infrastructure/digest.js';
+import { limitKeyOf } from '../infrastructure/rateLimits.js';
 import { lockRequest, markCompleted } from './deletionQueries.js';
 import {
   awaitOtherErasures,
@@ -19,7 +19,7 @@ import { recordStaffAction } from './recordStaffAction.js';
 
 /** What names the person without hanging from their account. */
 const dropLooseTraces = async (services, tx, { id, email }) => {
-  const digests = [id, email].map(who => digestOf(services.settings, who).toString('base64url'));
+  const digests = [id, email].map(who => limitKeyOf(services.settings, who));
   await deleteRateLimits(tx, digests);
   await discardCode(services, tx, { email });
   await dropQueuedJobs(tx, id);

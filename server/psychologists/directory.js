@@ -38,9 +38,10 @@ const presentCard = ({ currency }, row) => ({
 
 export const findPsychologists = async (services, { availableThisWeek, ...filters }) => {
   const { db, clock, settings } = services;
-  const now = clock.now();
-  const freeBy = availableThisWeek ? new Date(toMs(now) + WEEK) : undefined;
-  const rows = await withFreshSlots(services, () => listCards(db, { ...filters, freeBy }, now));
+  const freeBy = availableThisWeek ? new Date(toMs(clock.now()) + WEEK) : undefined;
+  const rows = await withFreshSlots(services, () =>
+    listCards(db, { ...filters, freeBy }, clock.now()),
+  );
   const cards = rows.map(row => presentCard(settings, row));
   return pageOf(cards, card => [card.nextFreeAt ?? LAST, card.id]);
 };

@@ -59,11 +59,12 @@ export const acceptSeries = async (services, psychologist, id) => {
     async (tx, series, locked) => {
       if (!(await markAnswered(tx, id, 'accepted'))) throw seriesChanged();
       ensureHourCanBeHeld(series, locked.calendar);
+      const startsAt = await bookDueOccurrences(services, tx, series, locked);
       await tellOfSeries(services, tx, series, {
         kind: 'series_accepted',
         userIds: [series.clientId],
+        startsAt,
       });
-      await bookDueOccurrences(services, tx, series, locked);
     },
   );
   return ownSeries(services.db, psychologist, id);

@@ -1,5 +1,6 @@
 import { otherPersonId } from '../appointments/sides.js';
 import { changeCalendar } from '../availability/changeCalendar.js';
+import { eachApart } from '../infrastructure/eachApart.js';
 import { notifyAll } from '../notifications/announce.js';
 import { noticesOf, ownSeries, seriesChanged, tellOfSeries } from './ownSeries.js';
 import { listAbandonedSeries, markEnded } from './queries.js';
@@ -28,12 +29,11 @@ export const endOwnSeries = (services, user, id) =>
     return { ...series, status: 'ended' };
   });
 
-export const endAbandonedSeries = async services => {
-  for (const series of await listAbandonedSeries(services.db)) {
-    await services.db.transaction(tx =>
+export const endAbandonedSeries = async services =>
+  eachApart(services, await listAbandonedSeries(services.db, services.clock.now()), series =>
+    services.db.transaction(tx =>
       changeCalendar(services, tx, series.psychologistId, () =>
         endSeriesForBoth(services, tx, [series]),
       ),
-    );
-  }
-};
+    ),
+  );

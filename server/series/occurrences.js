@@ -4,6 +4,7 @@ import { bookingWindow, findSlot } from '@alento/domain/slots.js';
 import { toMs } from '@alento/domain/time.js';
 import { insertSession, listBookedSessions, lockClient } from '../appointments/queries.js';
 import { changeCalendar } from '../availability/changeCalendar.js';
+import { eachApart } from '../infrastructure/eachApart.js';
 import { announceBooking } from '../notifications/announce.js';
 import { tellOfSeries } from './ownSeries.js';
 import {
@@ -43,23 +44,28 @@ const bookOccurrence = async (services, tx, series, { client, calendar }) => {
   return true;
 };
 
-/** Books or skips each date of the series that is inside the horizon. Needs withSeriesLocked. */
+/**
+ * Books or skips each date of the series that is inside the horizon. Needs withSeriesLocked. Gives
+ * the start of the first date that was booked, or else of the first that is still held.
+ */
 export const bookDueOccurrences = async (services, tx, series, locked) => {
   const { clientId, psychologistId } = series;
   const { timeZone } = locked.calendar;
   const now = services.clock.now();
 
+  let firstBooked;
   let due = withoutPastDates(series, timeZone, now);
   for (; nextStart(due, timeZone) <= bookingWindow(now).to; due = movedBy(1, due)) {
     const startsAt = new Date(nextStart(due, timeZone));
     const tell = (kind, ...userIds) =>
       tellOfSeries(services, tx, series, { kind, userIds, startsAt });
-    if (!(await bookOccurrence(services, tx, due, locked)))
-      await tell('series_skipped', clientId, psychologistId);
+    if (await bookOccurrence(services, tx, due, locked)) firstBooked ??= startsAt;
+    else await tell('series_skipped', clientId, psychologistId);
     if (shiftsForClient(due, timeZone, locked.client.timeZone))
       await tell('series_hour_shifts', clientId);
   }
   await storeNextOccurrence(tx, due, timeZone);
+  return firstBooked ?? new Date(nextStart(due, timeZone));
 };
 
 /** Takes the locks in booking's order, and runs `work(tx, series, locked)` on a fresh read. */
@@ -73,9 +79,9 @@ export const withSeriesLocked = (services, { id, clientId, psychologistId }, wor
 
 export const bookEnteringOccurrences = async services => {
   const horizon = new Date(bookingWindow(services.clock.now()).to);
-  for (const entering of await listSeriesStartingBy(services.db, horizon)) {
-    await withSeriesLocked(services, entering, async (tx, series, locked) => {
+  await eachApart(services, await listSeriesStartingBy(services.db, horizon), entering =>
+    withSeriesLocked(services, entering, async (tx, series, locked) => {
       if (series?.status === 'accepted') await bookDueOccurrences(services, tx, series, locked);
-    });
-  }
+    }),
+  );
 };

@@ -26,13 +26,14 @@ export const listSeriesStartingBy = (db, instant) =>
     sql`${selectSeries} WHERE status = 'accepted' AND next_starts_at <= ${instant} ORDER BY next_starts_at, id`,
   );
 
-export const listAbandonedSeries = db =>
+export const listAbandonedSeries = (db, now) =>
   db.many(sql`
     ${selectSeries} WHERE status = 'accepted' AND ${MISSES_THAT_END_A_SERIES} = (
-      SELECT count(*) FILTER (WHERE client_joined_at IS NULL AND absence_announced_at IS NULL)
+      SELECT count(*) FILTER (
+        WHERE status = 'no_show' AND client_joined_at IS NULL AND absence_announced_at IS NULL)
       FROM (
-        SELECT client_joined_at, absence_announced_at FROM appointments
-        WHERE series_id = series.id AND status IN ('completed', 'no_show')
+        SELECT status, client_joined_at, absence_announced_at FROM appointments
+        WHERE series_id = series.id AND status <> 'booked' AND starts_at < ${now}
         ORDER BY starts_at DESC LIMIT ${MISSES_THAT_END_A_SERIES}) latest)`);
 
 export const insertSeries = (tx, session, series, { timeZone, now }) =>

@@ -33,19 +33,14 @@ const applyEdit = ({ db, clock, sealer }, client, edit, revise) =>
 
 export const saveMood = async (services, client, save) => {
   const { id, date, score, tags, note, timeZone } = save;
-  if (isFutureDate(date, timeZone ?? client.timeZone, services.clock.now())) {
-    throw againstRule('future_date', 'A mood cannot be saved for a day that has not come yet.');
-  }
-  const entry = await applyEdit(services, client, save, (current, editedAt) => ({
-    id: current?.id ?? id,
-    userId: client.id,
-    date,
-    score,
-    tags,
-    note: note || null,
-    createdAt: current?.createdAt ?? editedAt,
-    editedAt,
-  }));
+  const entry = await applyEdit(services, client, save, (current, editedAt) => {
+    // After flying west, an entry made before the flight can lie ahead of today.
+    if (!current && isFutureDate(date, timeZone ?? client.timeZone, services.clock.now())) {
+      throw againstRule('future_date', 'A mood cannot be saved for a day that has not come yet.');
+    }
+    const first = current ?? { id, userId: client.id, date, createdAt: editedAt };
+    return { ...first, score, tags, note: note || null, editedAt };
+  });
   if (!entry) throw conflict('entry_deleted', 'This entry was deleted after this edit was made.');
   return entry;
 };

@@ -14,14 +14,16 @@ const receiptFor = ({ id, editedAt, score, tags, note }) =>
 
 /** The trail with this edit at its end, or null when the edit is outdated or a replay. */
 export const extendTrail = (trail, edit, { now, entryExists }) => {
+  const statedAt = toIso(edit.editedAt ?? now);
   // Believing a clock that runs ahead would let its edit outrank every later one.
-  const editedAt = toIso(Math.min(toMs(edit.editedAt ?? now), toMs(now)));
+  const editedAt = toIso(Math.min(toMs(statedAt), toMs(now)));
   const receipt = receiptFor(edit);
-  if (!trail) return { editedAt, receipts: [receipt] };
+  if (!trail) return { editedAt, statedAt, receipts: [receipt] };
 
   // With no time of its own, a repeated save of a live entry is someone changing their mind back.
   const mayRepeat = !edit.editedAt && entryExists;
   const isReplay = trail.receipts.includes(receipt) && !mayRepeat;
-  if (isReplay || editedAt < trail.editedAt) return null;
-  return { editedAt, receipts: [receipt, ...trail.receipts].slice(0, RECEIPTS_KEPT) };
+  const losesTie = edit.editedAt && editedAt === trail.editedAt && statedAt < trail.statedAt;
+  if (isReplay || losesTie || editedAt < trail.editedAt) return null;
+  return { editedAt, statedAt, receipts: [receipt, ...trail.receipts].slice(0, RECEIPTS_KEPT) };
 };

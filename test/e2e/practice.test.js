@@ -57,7 +57,7 @@ test('a regular time is asked for, accepted, skipped once and ended', async t =>
   for (const person of [client, psychologist])
     assert.equal((await noticesOf(person, 'series_skipped')).length, 1);
   await page.goto(`${server.url}/app/inbox`);
-  await sees(page, /18 February/);
+  await sees(page, /18 Feb/);
 
   await page.goto(`${server.url}/app/sessions`);
   await tap(page, 'End');

@@ -4,7 +4,7 @@ import { anyRole } from '../../http/access.js';
 import { answers } from '../../http/contract.js';
 import { wholeList } from '../../http/paging.js';
 import { listDevices } from '../deviceQueries.js';
-import { signOutDevice, signOutDevices } from '../signOutDevices.js';
+import { signOutDevices, signOutListedDevice } from '../signOutDevices.js';
 
 export const deviceRoutes = (router, services) => {
   const { db } = services;
@@ -34,8 +34,7 @@ export const deviceRoutes = (router, services) => {
     anyRole,
     answers(204, 'Signs out one device'),
     async (req, res) => {
-      const device = { accountId: req.account.id, deviceId: req.params.id };
-      await db.transaction(tx => signOutDevice(services, tx, device));
+      await signOutListedDevice(services, req.account.id, req.params.id);
       res.status(204).end();
     },
   );

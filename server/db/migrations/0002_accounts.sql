@@ -27,6 +27,8 @@ CREATE TABLE users (
 CREATE TABLE devices (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   account_id uuid NOT NULL REFERENCES accounts ON DELETE CASCADE,
+  -- Names the device to the account's other devices, which must not learn the id that signs it out.
+  listed_id uuid NOT NULL DEFAULT gen_random_uuid(),
   system text,
   browser text,
   -- The newest refresh token that the device has presented. Earlier ones are spent.

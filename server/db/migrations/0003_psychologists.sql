@@ -3,8 +3,10 @@ CREATE EXTENSION IF NOT EXISTS unaccent;
 -- "José Costa-Silva, 100% online" gives jose, costa, silva, 100% and online. PostgreSQL's own
 -- parser is not used, since it drops signs such as % and reads some text as addresses or tags.
 CREATE FUNCTION search_words(words text) RETURNS tsvector IMMUTABLE PARALLEL SAFE
-RETURN array_to_tsvector(array_remove(
-  regexp_split_to_array(lower(unaccent('unaccent', words)), '[][\s,.;:!?()<>"''/\\-]+'), ''
+RETURN array_to_tsvector(ARRAY(
+  SELECT left(word, 100)
+  FROM regexp_split_to_table(lower(unaccent('unaccent', words)), '[][\s,.;:!?()<>"''/\\-]+') word
+  WHERE word <> ''
 ));
 
 -- Matches text in which every one of the words starts a word.

@@ -9,6 +9,11 @@ export const insertReminders = (db, appointmentId, reminders) =>
       ${reminders.map(({ dueAt }) => toIso(dueAt))}::timestamptz[]
     )`);
 
+export const deleteReminders = (db, appointments) =>
+  db.run(
+    sql`DELETE FROM reminders WHERE appointment_id = ANY (${appointments.map(({ id }) => id)})`,
+  );
+
 /**
  * Removes due reminders that no other worker holds, and gives each once for every participant,
  * with that person's settings.

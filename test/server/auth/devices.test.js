@@ -169,3 +169,10 @@ test('a device is named by its system and browser', () => {
     assert.deepEqual(describeDevice(userAgent), { system, browser });
   }
 });
+
+test('the ids in the list of devices sign nobody out without a token', async () => {
+  const client = await server.addClient();
+  const { items } = await ok(client.get('/me/devices'));
+  await ok(visitor.post('/auth/sign-out', { deviceId: items[0].id }));
+  assert.equal((await client.get('/me')).status, 200);
+});

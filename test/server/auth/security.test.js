@@ -199,3 +199,11 @@ test('the database holds neither the secret nor a recovery code in the clear', a
   for (const text of [secret, ...recoveryCodes])
     assert.ok(!held.includes(text.replaceAll('-', '')));
 });
+
+test('a new password ends the calendar feed', async () => {
+  const client = await addClient();
+  const { pathname } = new URL((await ok(client.post('/me/calendar-feed'))).url);
+  await ok(visitor.get(pathname));
+  await ok(client.put('/me/password', { password: NEW_PASSWORD, ...PROOF }));
+  await refused(visitor.get(pathname), 404, 'not_found');
+});

@@ -20,7 +20,7 @@ import {
   unpublish,
   uploadVideo,
 } from '../../support/content.js';
-import { httpClient, ok, refused } from '../../support/httpClient.js';
+import { ok, refused } from '../../support/httpClient.js';
 import { START, startTestServer } from '../../support/testServer.js';
 
 const MP4 = await readFile(SAMPLE_VIDEO);
@@ -143,9 +143,7 @@ test('a video is served without a token, whole or by range', async () => {
   assert.equal(durationSec, 60);
   assert.deepEqual(await ok(server.visitor.get(videoUrl)), MP4);
 
-  // A route declares one status, so the checked client would not accept a 206.
-  const range = bytes =>
-    httpClient(server.url).get(videoUrl, undefined, { Range: `bytes=${bytes}` });
+  const range = bytes => server.visitor.get(videoUrl, undefined, { Range: `bytes=${bytes}` });
   const { status, headers, body } = await range('100-199');
   assert.deepEqual(
     [status, headers.get('content-type'), body],

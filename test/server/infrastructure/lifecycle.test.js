@@ -43,13 +43,9 @@ test('told to stop, the release finishes a request in flight, tells its sockets 
   assert.deepEqual(await exit, [0, null]);
 });
 
-test('a DATA_KEY other than the first is named in the log, and never takes its place', async () => {
+test('a DATA_KEY other than the first is refused, and never takes its place', async () => {
   await checkDataKey(server.services);
-  assert.deepEqual(server.takeErrors(), []);
-
-  await checkDataKey({ ...server.services, sealer: createSealer('c'.repeat(64)) });
-  assert.match(server.takeErrors()[0].msg, /^DATA_KEY is not the key that sealed this database/);
-
-  await checkDataKey(server.services);
-  assert.deepEqual(server.takeErrors(), []);
+  const withAnotherKey = { ...server.services, sealer: createSealer('c'.repeat(64)) };
+  await assert.rejects(checkDataKey(withAnotherKey), /DATA_KEY is not the key that sealed/);
+  await assert.doesNotReject(checkDataKey(server.services));
 });

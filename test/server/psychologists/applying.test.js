@@ -142,3 +142,17 @@ test('a first application sent three times at once keeps one pair of files', asy
   await Promise.all([1, 2, 3].map(() => ok(sendApplication(applicant, files))));
   assert.equal((await filesOf(applicant)).length, 2);
 });
+
+test('any spoken language and any script can be applied with and found', async () => {
+  const applicant = await addApplicant();
+  const details = { ...files, languages: ['pt', 'PT-pt', 'nl_BE'], bio: '心'.repeat(2000) };
+  assert.deepEqual((await ok(sendApplication(applicant, details))).languages, ['pt-BR', 'nl']);
+  await ok((await server.addReviewer()).post(`/review/applications/${applicant.id}/approve`));
+  const { items } = await ok(
+    (await server.addClient()).get('/psychologists?language=NL&approach=&after='),
+  );
+  assert.deepEqual(
+    items.map(({ id }) => id),
+    [applicant.id],
+  );
+});

@@ -39,7 +39,7 @@ test('only the two participants get a token', async () => {
   const { session } = await addImminentSession(server);
   await refused(askForTicket(await server.addClient(), session), 404, 'not_found');
   await refused(askForTicket(await server.addPsychologist(), session), 404, 'not_found');
-  await refused(askForTicket(await server.addReviewer(), session), 403, 'forbidden');
+  await refused(askForTicket(await server.addReviewer(), session), 404, 'not_found');
   await refused(askForTicket(server.visitor, session), 401, 'unauthorized');
 });
 

@@ -102,7 +102,7 @@ test('a frame that is not understood closes the socket and reaches nobody', asyn
     null,
     { type: 'peer-left' },
     { type: 'offer', sdp: { type: 'offer' } },
-    { type: 'ice', candidate: 'text' },
+    { type: 'ice', candidate: 7 },
     { type: 'chat', text: ' ' },
     { type: 'chat', text: 'x'.repeat(1001) },
     { type: 'join', token: 'again' },

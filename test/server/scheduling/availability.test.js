@@ -151,3 +151,20 @@ test("inside 24 hours a client can say they can't attend, once", async () => {
   assert.deepEqual([status, absenceAnnouncedAt], ['booked', february(3, '20:00')]);
   assert.equal((await noticesOf(psychologist, 'absence_announced')).length, 1);
 });
+
+test('nobody is told that their own cancellation opened a time', async () => {
+  const { id } = await ok(book(client, psychologist, february(11, '09:00')));
+  await ok(client.post(`/psychologists/${psychologist.id}/waitlist`));
+  await ok(client.post(`/appointments/${id}/cancel`, {}));
+  assert.deepEqual(await noticesOf(client, 'slot_opened'), []);
+});
+
+test('what a change of hours leaves out stays as it is', async () => {
+  const before = await ok(
+    changeHours(psychologist, { sessionMinutes: 30, blockedDates: ['2027-02-11'] }),
+  );
+  assert.deepEqual(
+    await ok(psychologist.put('/me/availability', { blocks: before.blocks })),
+    before,
+  );
+});

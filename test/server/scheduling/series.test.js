@@ -170,3 +170,44 @@ test('the client is warned when a clock change shifts their hour', async () => {
     '2027-03-18T15:00:00.000Z',
   ]);
 });
+
+test('a cancellation between two absences breaks the row', async () => {
+  await agree();
+  const [, second] = await upcomingOf(client);
+  await ok(client.post(`/appointments/${second.id}/cancel`, {}));
+  for (const day of [5, 19]) await server.moveClock(february(day, '08:00'));
+  assert.equal((await openSeries()).length, 1);
+});
+
+test('a late acceptance names the first date that is really booked', async () => {
+  const { id } = await ask();
+  await ok(changeHours(psychologist, { blockedDates: ['2027-02-18'] }));
+  await server.moveClock(february(15, '08:00'));
+  await ok(psychologist.post(`/series/${id}/accept`));
+  assert.deepEqual(startsOf(await noticesOf(client, 'series_accepted')), [thursday(25)]);
+});
+
+test('when a new zone would turn two held hours into one, only the older keeps it', async () => {
+  await server.moveClock('2027-02-27T08:00:00Z');
+  psychologist = await server.addPsychologist({ timeZone: 'Europe/London' });
+  const older = await agree({ startsAt: '2027-03-01T09:00:00Z' });
+  await server.moveClock('2027-02-27T09:00:00Z');
+  await agree({ asker: await server.addClient(), startsAt: '2027-03-01T10:00:00Z', everyWeeks: 2 });
+  await server.moveClock('2027-03-02T08:00:00Z');
+  await ok(psychologist.patch('/me', { timeZone: 'Africa/Accra' }));
+  const { items } = await ok(psychologist.get('/series'));
+  assert.deepEqual(
+    items.map(({ id }) => id),
+    [older.id],
+  );
+});
+
+test('a series that fails holds up no other', async () => {
+  const damaged = await server.addClient();
+  await agree({ asker: damaged, startsAt: february(4, '09:00') });
+  await agree();
+  await server.db.run(sql`UPDATE users SET time_zone = 'Nowhere' WHERE id = ${damaged.id}`);
+  await server.moveClock(february(5, '08:00'));
+  assert.deepEqual(await upcomingStarts(), [11, 18].map(thursday));
+  assert.equal(server.takeErrors()[0].msg, 'sweep failed');
+});

@@ -67,7 +67,7 @@ test('an entry saved in Auckland keeps its date in Los Angeles, where that date 
 
   await ok(client.patch('/me', { timeZone: 'America/Los_Angeles' }));
   await ok(client.put('/mood', written));
-  await refused(save(client, { date: '2027-02-02' }), 422, 'future_date');
+  await ok(save(client, { date: '2027-02-02' }));
   assert.deepEqual(await scoresOf(client), [['2027-02-02', 3]]);
 });
 
@@ -153,4 +153,10 @@ test('ninety days come in one page, and paging reaches every entry once', async 
   const first = await ok(client.get('/mood'));
   const second = await ok(client.get(`/mood?after=${first.next}`));
   assert.deepEqual([[...datesIn(first), ...datesIn(second)], second.next], [dates, null]);
+});
+
+test('of two edits from a clock that runs ahead, the later wins in either order', async () => {
+  const client = await server.addClient();
+  await ok(save(client, { score: 5, editedAt: at('10:00') }));
+  assert.equal((await ok(save(client, { score: 1, editedAt: at('09:00') }))).score, 5);
 });
