@@ -50,7 +50,7 @@ export default defineConfig({
       // react-native-progress ships JSX in .js files.
       moduleTypes: { '.js': 'jsx' },
       // What every start needs goes in one file, which compresses better than thirty.
-      output: { codeSplitting: { groups: [{ name: 'start', tags: ['$initial'] }] } },
+      output: { codeSplitting: { groups: [{ name: 'app', tags: ['$initial'] }] } },
     },
   },
 });

@@ -1,12 +1,23 @@
 import { APP_LANGUAGES } from '@alento/domain/vocabulary.js';
 import { createInstance } from 'i18next';
+import pLimit from 'p-limit';
 import { initReactI18next } from 'react-i18next';
 import common from '../assets/locale/en/common.json';
 
+// `start` holds the topics that Home needs. `rest` comes with the first screen loaded on demand.
 const DICTIONARIES = {
-  en: () => import('../assets/locale/en/index.js'),
-  'pt-BR': () => import('../assets/locale/pt-BR/index.js'),
-  es: () => import('../assets/locale/es/index.js'),
+  en: {
+    start: () => import('../assets/locale/en/start.js'),
+    rest: () => import('../assets/locale/en/rest.js'),
+  },
+  'pt-BR': {
+    start: () => import('../assets/locale/pt-BR/start.js'),
+    rest: () => import('../assets/locale/pt-BR/rest.js'),
+  },
+  es: {
+    start: () => import('../assets/locale/es/start.js'),
+    rest: () => import('../assets/locale/es/rest.js'),
+  },
 };
 
 /** Each language under its own name, so that anyone can find theirs. */
@@ -38,8 +49,23 @@ export const closestLanguage = tags =>
     .map(tag => APP_LANGUAGES.find(language => language.slice(0, 2) === tag.slice(0, 2)))
     .find(Boolean) ?? 'en';
 
-export const showLanguage = async language => {
-  const { default: topics } = await DICTIONARIES[language]();
+const partsInUse = new Set(['start']);
+// One at a time, so that a screen that opens during a change of language gets the new one's words.
+const inTurn = pLimit(1);
+
+const loadWords = async language => {
+  const parts = await Promise.all([...partsInUse].map(part => DICTIONARIES[language][part]()));
+  const topics = Object.assign({}, ...parts.map(part => part.default));
   i18n.addResourceBundle(language, 'translation', dictionaryOf(topics));
-  if (i18n.language !== language) await i18n.changeLanguage(language);
+};
+
+export const showLanguage = language =>
+  inTurn(async () => {
+    await loadWords(language);
+    if (i18n.language !== language) await i18n.changeLanguage(language);
+  });
+
+export const loadRestOfDictionary = () => {
+  partsInUse.add('rest');
+  return inTurn(() => loadWords(i18n.language));
 };

@@ -12,7 +12,7 @@ import wellbeing from './features/wellbeing.js';
  * A feature lists:
  * - `screens`: `{ name, path, audience, component }`. With `tabIcon` it is a tab; `immersive`
  *   hides the side rail. An audience with no tabs starts on its first screen.
- * - `overlays`: `{ audience, component }`, mounted once, above every screen. They are never lazy:
+ * - `overlays`: `{ audience, component }`, mounted once, above every screen. None is on demand:
  *   the lock, reminders and unsent mood cannot wait for a file that may not arrive.
  */
 const FEATURES = [

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { readdirSync, readFileSync } from 'node:fs';
-import { basename, join } from 'node:path';
+import { basename, dirname, join } from 'node:path';
 import { test } from 'node:test';
 import {
   APP_LANGUAGES,
@@ -96,6 +96,24 @@ test('every key of the app is used, and no code is worded twice', () => {
   assert.deepEqual(unusedKeys(appKeys, sourceOf('src', 'native', 'web', 'domain', 'server')), []);
   assert.deepEqual(
     appKeys.filter((key, index) => appKeys.indexOf(key) !== index),
+    [],
+  );
+});
+
+const withStaticImports = (file, files = new Set()) => {
+  if (files.has(file)) return files;
+  files.add(file);
+  for (const path of found(readFileSync(file, 'utf8'), /from '(\.[^']+)'/g))
+    withStaticImports(join(dirname(file), path), files);
+  return files;
+};
+
+test('what loads at the start needs no words from the rest of the dictionary', () => {
+  const later = found(readFileSync(join(APP, 'en/rest.js'), 'utf8'), /import (\w+)/g);
+  const keyOfLater = new RegExp(`['"\`]((?:${later.join('|')})\\.[\\w.]+)`, 'g');
+  const files = [...withStaticImports('src/App.jsx')];
+  assert.deepEqual(
+    files.flatMap(file => found(readFileSync(file, 'utf8'), keyOfLater)),
     [],
   );
 });

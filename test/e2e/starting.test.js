@@ -50,7 +50,7 @@ test('a screen whose file cannot be fetched offline leaves the rest working, and
 test('a dictionary that did not arrive is apologised for in words, and fetched again', async t => {
   const page = await openApp(t, { as: await server.addClient() });
   await sees(page, HOME);
-  await page.route('**/assets/en-*.js', route => route.fulfill({ status: 404 }));
+  await page.route('**/assets/start-*.js', route => route.fulfill({ status: 404 }));
   await page.reload();
   await sees(page, 'Something went wrong');
 

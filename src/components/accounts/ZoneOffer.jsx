@@ -1,8 +1,9 @@
-import { lazy, Suspense } from 'react';
+import { Suspense } from 'react';
 import { useZoneOffer } from '../../hooks/accounts/useZoneOffer.js';
 import CrashGuard from '../layout/CrashGuard.jsx';
+import { onDemand } from '../layout/onDemand.js';
 
-const ZoneOfferCard = lazy(() => import('./ZoneOfferCard.jsx'));
+const ZoneOfferCard = onDemand(() => import('./ZoneOfferCard.jsx'));
 
 const ZoneOffer = () => {
   const { zone, decline } = useZoneOffer();

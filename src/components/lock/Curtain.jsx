@@ -1,11 +1,12 @@
-import { lazy, Suspense } from 'react';
+import { Suspense } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useCurtain } from '../../store/curtain.js';
 import { useLock } from '../../store/lock.js';
 import { themedStyles } from '../../theme/index.js';
+import { onDemand } from '../layout/onDemand.js';
 import { Logo, Stack } from '../ui/index.js';
 
-const Locked = lazy(() => import('./Locked.jsx'));
+const Locked = onDemand(() => import('./Locked.jsx'));
 
 const Cover = () => (
   <Stack align="center" justify="center" grow>

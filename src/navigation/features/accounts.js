@@ -1,5 +1,5 @@
 import { ROLES } from '@alento/domain/vocabulary.js';
-import { lazy } from 'react';
+import { onDemand } from '../../components/layout/onDemand.js';
 import AccountSync from '../../components/accounts/AccountSync.jsx';
 import { EVERYONE } from '../audiences.js';
 
@@ -9,80 +9,80 @@ export default {
       name: 'Welcome',
       path: 'welcome',
       audience: ['visitor'],
-      component: lazy(() => import('../../screens/account/Welcome.jsx')),
+      component: onDemand(() => import('../../screens/account/Welcome.jsx')),
     },
     {
       name: 'SignIn',
       path: 'sign-in',
       audience: ['visitor'],
-      component: lazy(() => import('../../screens/account/SignIn.jsx')),
+      component: onDemand(() => import('../../screens/account/SignIn.jsx')),
     },
     {
       name: 'CreateAccount',
       path: 'create-account',
       audience: ['visitor'],
-      component: lazy(() => import('../../screens/account/CreateAccount.jsx')),
+      component: onDemand(() => import('../../screens/account/CreateAccount.jsx')),
     },
     {
       name: 'ForgotPassword',
       path: 'forgot-password',
       audience: ['visitor'],
-      component: lazy(() => import('../../screens/account/ForgotPassword.jsx')),
+      component: onDemand(() => import('../../screens/account/ForgotPassword.jsx')),
     },
     {
       name: 'EnterCode',
       path: 'code/:purpose',
       audience: ['visitor'],
-      component: lazy(() => import('../../screens/account/EnterCode.jsx')),
+      component: onDemand(() => import('../../screens/account/EnterCode.jsx')),
     },
     {
       name: 'RoleChoice',
       path: 'setup',
       audience: ['newcomer'],
-      component: lazy(() => import('../../screens/account/RoleChoice.jsx')),
+      component: onDemand(() => import('../../screens/account/RoleChoice.jsx')),
     },
     {
       name: 'ProfileSetup',
       path: 'setup/:role',
       audience: ['newcomer'],
-      component: lazy(() => import('../../screens/account/ProfileSetup.jsx')),
+      component: onDemand(() => import('../../screens/account/ProfileSetup.jsx')),
     },
     {
       name: 'Profile',
       path: 'profile',
       audience: ROLES,
       tabIcon: 'person',
-      component: lazy(() => import('../../screens/account/Profile.jsx')),
+      component: onDemand(() => import('../../screens/account/Profile.jsx')),
     },
     {
       name: 'EditProfile',
       path: 'profile/edit',
       audience: ROLES,
-      component: lazy(() => import('../../screens/account/EditProfile.jsx')),
+      component: onDemand(() => import('../../screens/account/EditProfile.jsx')),
     },
     {
       name: 'ChangePassword',
       path: 'profile/password',
       audience: ROLES,
-      component: lazy(() => import('../../screens/account/ChangePassword.jsx')),
+      component: onDemand(() => import('../../screens/account/ChangePassword.jsx')),
     },
     {
       name: 'ChangeEmail',
       path: 'profile/email',
       audience: ROLES,
-      component: lazy(() => import('../../screens/account/ChangeEmail.jsx')),
+      component: onDemand(() => import('../../screens/account/ChangeEmail.jsx')),
     },
     {
       name: 'TwoStep',
       path: 'profile/two-step',
       audience: ROLES,
-      component: lazy(() => import('../../screens/account/TwoStep.jsx')),
+      component: onDemand(() => import('../../screens/account/TwoStep.jsx')),
     },
     {
       name: 'Devices',
       path: 'profile/devices',
       audience: ROLES,
-      component: lazy(() => import('../../screens/account/Devices.jsx')),
+      component: onDemand(() => import('../../screens/account/Devices.jsx')),
     },
   ],
   overlays: [{ audience: EVERYONE, component: AccountSync }],

@@ -1,4 +1,4 @@
-import { lazy } from 'react';
+import { onDemand } from '../../components/layout/onDemand.js';
 import Home from '../../screens/Home.jsx';
 
 export default {
@@ -15,31 +15,31 @@ export default {
       path: 'sessions',
       audience: ['client'],
       tabIcon: 'calendar',
-      component: lazy(() => import('../../screens/Sessions.jsx')),
+      component: onDemand(() => import('../../screens/Sessions.jsx')),
     },
     {
       name: 'PsychologistDetail',
       path: 'psychologists/:id',
       audience: ['client'],
-      component: lazy(() => import('../../screens/PsychologistDetail.jsx')),
+      component: onDemand(() => import('../../screens/PsychologistDetail.jsx')),
     },
     {
       name: 'ConfirmBooking',
       path: 'psychologists/:id/book',
       audience: ['client'],
-      component: lazy(() => import('../../screens/ConfirmBooking.jsx')),
+      component: onDemand(() => import('../../screens/ConfirmBooking.jsx')),
     },
     {
       name: 'SessionDetails',
       path: 'sessions/:id',
       audience: ['client', 'psychologist'],
-      component: lazy(() => import('../../screens/SessionDetails.jsx')),
+      component: onDemand(() => import('../../screens/SessionDetails.jsx')),
     },
     {
       name: 'Reschedule',
       path: 'sessions/:id/reschedule',
       audience: ['client'],
-      component: lazy(() => import('../../screens/Reschedule.jsx')),
+      component: onDemand(() => import('../../screens/Reschedule.jsx')),
     },
   ],
 };

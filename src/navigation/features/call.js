@@ -1,4 +1,4 @@
-import { lazy } from 'react';
+import { onDemand } from '../../components/layout/onDemand.js';
 
 export default {
   screens: [
@@ -7,13 +7,13 @@ export default {
       path: 'room/:id',
       audience: ['client', 'psychologist'],
       immersive: true,
-      component: lazy(() => import('../../screens/call/VideoRoom.jsx')),
+      component: onDemand(() => import('../../screens/call/VideoRoom.jsx')),
     },
     {
       name: 'DeviceCheck',
       path: 'device-check',
       audience: ['client', 'psychologist'],
-      component: lazy(() => import('../../screens/call/DeviceCheck.jsx')),
+      component: onDemand(() => import('../../screens/call/DeviceCheck.jsx')),
     },
   ],
 };

@@ -1,4 +1,4 @@
-import { lazy } from 'react';
+import { onDemand } from '../../components/layout/onDemand.js';
 import OfflineCopies from '../../components/content/OfflineCopies.jsx';
 
 export default {
@@ -7,32 +7,32 @@ export default {
       name: 'Library',
       path: 'library',
       audience: ['client'],
-      component: lazy(() => import('../../screens/Library.jsx')),
+      component: onDemand(() => import('../../screens/Library.jsx')),
     },
     {
       name: 'ContentItem',
       path: 'library/:id',
       audience: ['client'],
-      component: lazy(() => import('../../screens/ContentItem.jsx')),
+      component: onDemand(() => import('../../screens/ContentItem.jsx')),
     },
     {
       name: 'Saved',
       path: 'saved',
       audience: ['client'],
-      component: lazy(() => import('../../screens/Saved.jsx')),
+      component: onDemand(() => import('../../screens/Saved.jsx')),
     },
     {
       name: 'ContentDesk',
       path: 'content',
       audience: ['reviewer'],
       tabIcon: 'library',
-      component: lazy(() => import('../../screens/reviewer/ContentDesk.jsx')),
+      component: onDemand(() => import('../../screens/reviewer/ContentDesk.jsx')),
     },
     {
       name: 'ContentEditor',
       path: 'content/edit/:id?',
       audience: ['reviewer'],
-      component: lazy(() => import('../../screens/reviewer/ContentEditor.jsx')),
+      component: onDemand(() => import('../../screens/reviewer/ContentEditor.jsx')),
     },
   ],
   overlays: [{ audience: ['client'], component: OfflineCopies }],

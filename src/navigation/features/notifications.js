@@ -1,5 +1,5 @@
 import { ROLES } from '@alento/domain/vocabulary.js';
-import { lazy } from 'react';
+import { onDemand } from '../../components/layout/onDemand.js';
 import NoticeDelivery from '../../components/notifications/NoticeDelivery.jsx';
 import { EVERYONE } from '../audiences.js';
 
@@ -9,13 +9,13 @@ export default {
       name: 'Inbox',
       path: 'inbox',
       audience: ROLES,
-      component: lazy(() => import('../../screens/Inbox.jsx')),
+      component: onDemand(() => import('../../screens/Inbox.jsx')),
     },
     {
       name: 'NotificationSettings',
       path: 'notification-settings',
       audience: ROLES,
-      component: lazy(() => import('../../screens/NotificationSettings.jsx')),
+      component: onDemand(() => import('../../screens/NotificationSettings.jsx')),
     },
   ],
   overlays: [{ audience: EVERYONE, component: NoticeDelivery }],

@@ -1,4 +1,4 @@
-import { lazy } from 'react';
+import { onDemand } from '../../components/layout/onDemand.js';
 
 export default {
   screens: [
@@ -7,14 +7,14 @@ export default {
       path: 'agenda',
       audience: ['psychologist'],
       tabIcon: 'calendar',
-      component: lazy(() => import('../../screens/psychologist/Agenda.jsx')),
+      component: onDemand(() => import('../../screens/psychologist/Agenda.jsx')),
     },
     {
       name: 'Availability',
       path: 'availability',
       audience: ['psychologist'],
       tabIcon: 'time',
-      component: lazy(() => import('../../screens/psychologist/Availability.jsx')),
+      component: onDemand(() => import('../../screens/psychologist/Availability.jsx')),
     },
   ],
 };

@@ -1,5 +1,5 @@
 import { ROLES } from '@alento/domain/vocabulary.js';
-import { lazy } from 'react';
+import { onDemand } from '../../components/layout/onDemand.js';
 import Curtain from '../../components/lock/Curtain.jsx';
 
 export default {
@@ -8,32 +8,32 @@ export default {
       name: 'Privacy',
       path: 'privacy',
       audience: ROLES,
-      component: lazy(() => import('../../screens/Privacy.jsx')),
+      component: onDemand(() => import('../../screens/Privacy.jsx')),
     },
     {
       name: 'AppLock',
       path: 'privacy/lock',
       audience: ROLES,
-      component: lazy(() => import('../../screens/LockSettings.jsx')),
+      component: onDemand(() => import('../../screens/LockSettings.jsx')),
     },
     {
       name: 'RequestDeletion',
       path: 'privacy/deletion',
       audience: ['client', 'psychologist'],
-      component: lazy(() => import('../../screens/RequestDeletion.jsx')),
+      component: onDemand(() => import('../../screens/RequestDeletion.jsx')),
     },
     {
       name: 'DeletionQueue',
       path: 'deletions',
       audience: ['reviewer'],
       tabIcon: 'trash',
-      component: lazy(() => import('../../screens/reviewer/DeletionQueue.jsx')),
+      component: onDemand(() => import('../../screens/reviewer/DeletionQueue.jsx')),
     },
     {
       name: 'StaffRecord',
       path: 'staff-record',
       audience: ['reviewer'],
-      component: lazy(() => import('../../screens/reviewer/StaffRecord.jsx')),
+      component: onDemand(() => import('../../screens/reviewer/StaffRecord.jsx')),
     },
   ],
   overlays: [{ audience: ROLES, component: Curtain }],

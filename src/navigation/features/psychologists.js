@@ -1,4 +1,4 @@
-import { lazy } from 'react';
+import { onDemand } from '../../components/layout/onDemand.js';
 
 export default {
   screens: [
@@ -7,26 +7,26 @@ export default {
       path: 'find',
       audience: ['client'],
       tabIcon: 'search',
-      component: lazy(() => import('../../screens/Find.jsx')),
+      component: onDemand(() => import('../../screens/Find.jsx')),
     },
     {
       name: 'Application',
       path: 'application',
       audience: ['psychologist'],
-      component: lazy(() => import('../../screens/psychologist/Application.jsx')),
+      component: onDemand(() => import('../../screens/psychologist/Application.jsx')),
     },
     {
       name: 'Applications',
       path: 'applications',
       audience: ['reviewer'],
       tabIcon: 'ribbon',
-      component: lazy(() => import('../../screens/reviewer/Applications.jsx')),
+      component: onDemand(() => import('../../screens/reviewer/Applications.jsx')),
     },
     {
       name: 'ApplicationReview',
       path: 'applications/:id',
       audience: ['reviewer'],
-      component: lazy(() => import('../../screens/reviewer/ApplicationReview.jsx')),
+      component: onDemand(() => import('../../screens/reviewer/ApplicationReview.jsx')),
     },
   ],
 };

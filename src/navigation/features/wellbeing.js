@@ -1,4 +1,4 @@
-import { lazy } from 'react';
+import { onDemand } from '../../components/layout/onDemand.js';
 import WellbeingSync from '../../components/wellbeing/WellbeingSync.jsx';
 import Help from '../../screens/Help.jsx';
 import { EVERYONE } from '../audiences.js';
@@ -10,49 +10,49 @@ export default {
       path: 'wellbeing',
       audience: ['client'],
       tabIcon: 'leaf',
-      component: lazy(() => import('../../screens/Wellbeing.jsx')),
+      component: onDemand(() => import('../../screens/Wellbeing.jsx')),
     },
     {
       name: 'MoodDiary',
       path: 'check-ins',
       audience: ['client'],
-      component: lazy(() => import('../../screens/MoodDiary.jsx')),
+      component: onDemand(() => import('../../screens/MoodDiary.jsx')),
     },
     {
       name: 'CheckIn',
       path: 'check-ins/:date',
       audience: ['client'],
-      component: lazy(() => import('../../screens/CheckIn.jsx')),
+      component: onDemand(() => import('../../screens/CheckIn.jsx')),
     },
     {
       name: 'Assessment',
       path: 'questions/:number',
       audience: ['client'],
-      component: lazy(() => import('../../screens/Assessment.jsx')),
+      component: onDemand(() => import('../../screens/Assessment.jsx')),
     },
     {
       name: 'AssessmentResults',
       path: 'results',
       audience: ['client'],
-      component: lazy(() => import('../../screens/AssessmentResults.jsx')),
+      component: onDemand(() => import('../../screens/AssessmentResults.jsx')),
     },
     {
       name: 'AssessmentResult',
       path: 'results/:id',
       audience: ['client'],
-      component: lazy(() => import('../../screens/AssessmentResult.jsx')),
+      component: onDemand(() => import('../../screens/AssessmentResult.jsx')),
     },
     {
       name: 'SafetyPlan',
       path: 'plan',
       audience: ['client'],
-      component: lazy(() => import('../../screens/SafetyPlan.jsx')),
+      component: onDemand(() => import('../../screens/SafetyPlan.jsx')),
     },
     {
       name: 'EditSafetyPlan',
       path: 'plan/edit',
       audience: ['client'],
-      component: lazy(() => import('../../screens/EditSafetyPlan.jsx')),
+      component: onDemand(() => import('../../screens/EditSafetyPlan.jsx')),
     },
     {
       name: 'Help',
