@@ -1,41 +1,22 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, Platform, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useReducedMotion } from '../hooks/useReducedMotion.js';
 import { radius, shadows, space, TAB_BAR_HEIGHT, themedStyles } from '../theme/index.js';
+import SlidingView from './SlidingView.jsx';
 import TabLink from './TabLink.jsx';
-
-const useSpringTo = target => {
-  const still = useReducedMotion();
-  const [value] = useState(() => new Animated.Value(target));
-  useEffect(() => {
-    if (still) return value.setValue(target);
-    const spring = Animated.spring(value, {
-      toValue: target,
-      speed: 18,
-      bounciness: 5,
-      useNativeDriver: Platform.OS !== 'web',
-    });
-    spring.start();
-    return spring.stop;
-  }, [value, target, still]);
-  return value;
-};
 
 const FloatingTabBar = ({ tabs, activeIndex, onOpen }) => {
   const { t } = useTranslation();
   const styles = useStyles();
   const [rowWidth, setRowWidth] = useState(0);
-  const width = rowWidth / tabs.length;
-  const translateX = Animated.multiply(useSpringTo(activeIndex), width);
   return (
     <View
       role="navigation"
       aria-label={t('common.mainMenu')}
       style={[styles.bar, { bottom: useSafeAreaInsets().bottom + space.sm }]}
     >
-      <Animated.View style={[styles.pill, { width, transform: [{ translateX }] }]} />
+      <SlidingView place={activeIndex} width={rowWidth / tabs.length} style={styles.pill} />
       <View
         role="tablist"
         onLayout={event => setRowWidth(event.nativeEvent.layout.width)}

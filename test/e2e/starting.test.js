@@ -9,6 +9,7 @@ const HOME = "Start when you're ready";
 const BROKEN = "This didn't load";
 
 const isApi = url => !url.pathname.startsWith('/app/');
+const leaveUnanswered = () => {};
 
 test('a returning user sees Home before any reply, and a wrong device clock is still corrected', async t => {
   const [client, psychologist] = await Promise.all([
@@ -20,7 +21,6 @@ test('a returning user sees Home before any reply, and a wrong device clock is s
   await sees(page, 'Ana Serra');
   await keptOnDevice(page, ['"upcoming"', 'server-lead']);
 
-  const leaveUnanswered = () => {};
   await page.route(isApi, leaveUnanswered);
   await page.routeWebSocket(isApi, leaveUnanswered);
   await page.reload();
@@ -57,4 +57,14 @@ test('a dictionary that did not arrive is apologised for in words, and fetched a
   await page.unrouteAll();
   await tap(page, 'Try again');
   await sees(page, HOME);
+});
+
+test('the skeleton pulses without rendering, which would starve its screen on a slow device', async t => {
+  const page = await openApp(t, { as: await server.addClient(), reducedMotion: 'no-preference' });
+  await sees(page, HOME);
+  await page.route('**/assets/Profile-*.js', leaveUnanswered);
+  await tap(page, 'Profile', 'tab');
+  const skeleton = control(page, 'Loading', 'progressbar');
+  assert.equal(await skeleton.evaluate(element => element.getAnimations().length), 1);
+  assert.equal(await skeleton.getAttribute('style'), null);
 });

@@ -1,32 +1,23 @@
-import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement.js';
-import { useReducedMotion } from '../../hooks/useReducedMotion.js';
 import { radius, space, themedStyles } from '../../theme/index.js';
 import { Avatar, Stack, Text } from '../ui/index.js';
+import { pulsingView } from '../ui/pulsingView.jsx';
 
-/** A scale that swells for four seconds and settles for six, like a slow breath. */
-const useBreath = () => {
-  const still = useReducedMotion();
-  const [scale] = useState(() => new Animated.Value(0.85));
-  useEffect(() => {
-    if (still) return undefined;
-    const move = (toValue, duration) =>
-      Animated.timing(scale, { toValue, duration, useNativeDriver: Platform.OS !== 'web' });
-    const breathing = Animated.loop(Animated.sequence([move(1, 4000), move(0.85, 6000)]));
-    breathing.start();
-    return breathing.stop;
-  }, [scale, still]);
-  return scale;
-};
+const Breathing = pulsingView({
+  styleAt: scale => ({ transform: [{ scale }] }),
+  from: 0.85,
+  to: 1,
+  outMs: 4000,
+  backMs: 6000,
+});
 
 const Portrait = ({ peer }) => {
   const styles = useStyles();
-  const scale = useBreath();
   return (
     <View style={styles.portrait}>
-      <Animated.View style={[StyleSheet.absoluteFill, styles.halo, { transform: [{ scale }] }]} />
+      <Breathing style={[StyleSheet.absoluteFill, styles.halo]} />
       <Avatar name={peer.displayName} photoUrl={peer.photoUrl} size={96} />
     </View>
   );
