@@ -28,7 +28,7 @@ const cameraFor = async ({ email }) => {
     permissions: ['camera', 'microphone'],
   });
   const open = path => page.goto(`${server.url}/app/${path}`, { waitUntil: 'networkidle' });
-  if (email) await open(`?as=${email}`);
+  if (email) await open(`?as=${email}`).then(() => settled(page));
   const shoot = async (width, colorScheme = 'light') => {
     await page.setViewportSize({ width, height: HEIGHTS[width] });
     await page.emulateMedia({ colorScheme });

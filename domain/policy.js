@@ -3,7 +3,7 @@ import { ageOn, DAY, HOUR, localDate, MINUTE, toMs } from './time.js';
 export const ADULT_AGE = 18;
 export const BOOKING_NOTICE = 12 * HOUR;
 export const BOOKING_HORIZON = 14 * DAY;
-export const CHANGE_NOTICE = 24 * HOUR;
+const CHANGE_NOTICE = 24 * HOUR;
 export const MAX_FUTURE_SESSIONS = 3;
 export const JOIN_EARLY = 10 * MINUTE;
 /** How long a call may run past its end. The session is settled then. */

@@ -7,7 +7,7 @@ export const foldText = text =>
     .replace(/\s+/g, ' ')
     .trim();
 
-export const searchWords = query => foldText(query).split(' ').filter(Boolean);
+const searchWords = query => foldText(query).split(' ').filter(Boolean);
 
 export const matchesSearch = (text, query) => {
   const folded = foldText(text);

@@ -44,7 +44,7 @@ export const weekdayOf = date => new Date(date).getUTCDay();
 export const datesFromTo = (first, last) =>
   Array.from({ length: daysBetween(first, last) + 1 }, (_, index) => addDays(first, index));
 
-export const minuteOfDay = time => Number(time.slice(0, 2)) * 60 + Number(time.slice(3, 5));
+const minuteOfDay = time => Number(time.slice(0, 2)) * 60 + Number(time.slice(3, 5));
 
 /** A wall time in a clock gap moves forward; a repeated one takes the earlier instant. */
 export const instantAt = (date, time, zone) => {

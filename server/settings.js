@@ -49,7 +49,7 @@ const environmentSchema = z.object({
     .optional(),
 });
 
-export class SettingsError extends Error {}
+class SettingsError extends Error {}
 
 /** Throws a SettingsError that names every missing or malformed setting. */
 export const readSettings = environment => {

@@ -24,7 +24,7 @@ const twoStepCode = ungrouped.min(1).max(32);
 export const addressSchema = z.object({ email });
 export const codeSchema = z.object({ code });
 export const secondStepSchema = z.object({ twoStepCode });
-export const newPasswordSchema = z.object({ password: newPassword });
+const newPasswordSchema = z.object({ password: newPassword });
 export const provedAddressSchema = z.object({ email, code });
 
 export const passwordSignInSchema = z.object({

@@ -2,7 +2,6 @@ import assert from 'node:assert/strict';
 import { readFile } from 'node:fs/promises';
 import { test } from 'node:test';
 import { LIVE_SOCKET } from '@alento/domain/liveSocket.js';
-import ICAL from 'ical.js';
 import {
   control,
   sees,
@@ -12,6 +11,7 @@ import {
   stopsSeeing,
   tap,
 } from '../support/browser.js';
+import { eventsIn } from '../support/calendarFiles.js';
 import { ok, refused } from '../support/httpClient.js';
 import { cancel } from '../support/notices.js';
 import { book, february } from '../support/scheduling.js';
@@ -120,8 +120,8 @@ test('without permission a reminder shows inside the app, and opens its session'
     page.waitForEvent('download'),
     tap(page, 'Add to calendar'),
   ]);
-  const calendar = ICAL.Component.fromString(await readFile(await download.path(), 'utf8'));
-  assert.equal(calendar.getFirstSubcomponent('vevent').getFirstPropertyValue('uid'), session.id);
+  const [event] = eventsIn(await readFile(await download.path(), 'utf8'));
+  assert.equal(event.uid, session.id);
 });
 
 test('an app that lost its socket catches up on a cancellation', async t => {

@@ -1,26 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import ICAL from 'ical.js';
+import { eventsIn } from '../../support/calendarFiles.js';
 import { ok, refused } from '../../support/httpClient.js';
 import { cancel, move, startNoticeTest } from '../../support/notices.js';
 import { book, february } from '../../support/scheduling.js';
 
 const { server, booked } = await startNoticeTest();
-
-const eventsIn = text => {
-  const calendar = ICAL.Component.fromString(text);
-  return calendar.getAllSubcomponents('vevent').map(event => ({
-    method: calendar.getFirstPropertyValue('method'),
-    uid: event.getFirstPropertyValue('uid'),
-    sequence: event.getFirstPropertyValue('sequence'),
-    status: event.getFirstPropertyValue('status'),
-    summary: event.getFirstPropertyValue('summary'),
-    organizer: event.getFirstPropertyValue('organizer'),
-    attendees: event.getAllProperties('attendee').map(one => one.getFirstValue().toLowerCase()),
-    startsAt: event.getFirstPropertyValue('dtstart').toJSDate().toISOString(),
-    endsAt: event.getFirstPropertyValue('dtend').toJSDate().toISOString(),
-  }));
-};
 
 const makeFeed = async person => new URL((await ok(person.post('/me/calendar-feed'))).url);
 
