@@ -12,6 +12,21 @@ const findChromium = () => {
   return found;
 };
 
+const UNWANTED_FEATURES = [
+  // The address bar's hidden pop-ups cost each window as much as the app does.
+  ...['WebUIOmniboxPopup', 'WebUIOmniboxAimPopup'],
+  // This list replaces Playwright's, so it repeats those that keep Chromium quiet and predictable.
+  ...['MediaRouter', 'OptimizationHints', 'NetworkTimeServiceQuerying', 'PreconnectToSearch'],
+  ...[
+    'AimEnabled',
+    'LensOverlay',
+    'HttpsUpgrades',
+    'PaintHolding',
+    'AvoidUnnecessaryBeforeUnloadCheckSync',
+    'DestroyProfileOnBrowserClose',
+  ],
+];
+
 /** Headless Chromium with a synthetic camera and microphone. */
 export const launchChromium = () =>
   chromium.launch({
@@ -21,5 +36,6 @@ export const launchChromium = () =>
       '--allow-loopback-in-peer-connection',
       '--disable-gpu',
       '--disable-quic',
+      `--disable-features=${UNWANTED_FEATURES}`,
     ],
   });
