@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { usePsychologists } from '../api/services/psychologists.js';
 import ChosenFilters from '../components/find/ChosenFilters.jsx';
@@ -9,6 +8,7 @@ import List from '../components/layout/List.jsx';
 import Screen from '../components/layout/Screen.jsx';
 import { Button, Placeholder, SearchBox, Skeleton, Text } from '../components/ui/index.js';
 import { useFindFilters } from '../hooks/psychologists/useFindFilters.js';
+import { useDeferredFocus } from '../hooks/useDeferredFocus.js';
 import { useFormat } from '../hooks/useFormat.js';
 import { useWideWindow } from '../hooks/useWideWindow.js';
 
@@ -17,7 +17,7 @@ const Find = ({ navigation }) => {
   const format = useFormat();
   const { search, filters, change, swapSearchFor, clear } = useFindFilters();
   const wanted = { ...filters, q: search.searched };
-  const found = usePsychologists(wanted, { watched: useIsFocused() });
+  const found = usePsychologists(wanted, { watched: useDeferredFocus() });
   const narrowed = Object.values(wanted)
     .flat()
     .some(value => value !== undefined);
