@@ -5,7 +5,7 @@ import { callPorts } from './call/index.js';
 import { cipher } from './cipher.js';
 import { DateInput } from './DateInput.jsx';
 import { documentPorts } from './documents/index.js';
-import { lockPorts } from './lock/index.js';
+import { lockPorts } from './lock.js';
 import { pickers } from './pickers.js';
 import { pushPorts } from './push/index.js';
 import { reload } from './reload.js';

@@ -57,6 +57,14 @@ describe('a refused access token', () => {
   });
 });
 
+test('a refused download says why, though its answer is read as bytes', async () => {
+  const client = await server.addClient();
+  await signIn(createDevice(server.url), client);
+  const download = api.get(`/appointments/${client.id}/calendar`, { responseType: 'arraybuffer' });
+  await expect(download).rejects.toMatchObject({ code: 'not_found' });
+  await unloadSignIn();
+});
+
 test('after a reinstall the keychain is cleared and Welcome shows', async () => {
   const device = createDevice(server.url);
   await device.secureStore.set('tokens', JSON.stringify(await server.addClient()));

@@ -4,13 +4,15 @@ import { AlarmType } from '@notifee/react-native';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { localPush } from '../../dev/standIns/localPush.js';
 import { pushPorts } from '../../native/push/index.js';
+import { api } from '../../src/api/client.js';
+import { ApiError } from '../../src/api/errors.js';
 import { endSignIn } from '../../src/store/account.js';
 import { scheduleAlerts } from '../../src/store/alerts.js';
 import { now } from '../../src/store/clock.js';
 import { ok } from '../support/httpClient.js';
 import { book, february } from '../support/scheduling.js';
 import { createDevice } from './support/device.js';
-import { openApp, sees, tap } from './support/openApp.jsx';
+import { openApp, restart, sees, tap } from './support/openApp.jsx';
 import { withRealServer } from './support/realServer.js';
 
 const server = withRealServer();
@@ -88,6 +90,16 @@ test('a session cancelled while the app is closed loses its reminders when it op
   await untilScheduled([]);
   await tap('Notifications, 1 unread');
   expect(await sees('Appointment cancelled')).toHaveLength(1);
+});
+
+test('a schedule that was lost, as a browser loses it, is made again with no connection', async () => {
+  const { device } = await openListening((await bookedAt(february(1, '08:00'))).client);
+  await untilScheduled(['reminder_24h', 'reminder_1h']);
+  const offline = jest.spyOn(api, 'get').mockRejectedValue(new ApiError({ code: 'offline' }));
+  centre.reset();
+  await restart(device);
+  await untilScheduled(['reminder_24h', 'reminder_1h']);
+  offline.mockRestore();
 });
 
 test('nothing is scheduled until notifications are allowed', async () => {

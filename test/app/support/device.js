@@ -1,11 +1,11 @@
 import { createElement } from 'react';
 import { TextInput } from 'react-native';
+import { createMemoryRoom } from '../../../dev/standIns/memoryRoom.js';
 import { cipher } from '../../../native/cipher.js';
+import { documentPorts } from '../../../native/documents.js';
 import { serverAccounts } from '../../../src/api/serverAccounts.js';
-import { callPorts } from './call/index.js';
-import { documentPorts } from './documents/index.js';
-import { lockPorts } from './lock/index.js';
-import { pushPorts } from './push/index.js';
+import { createFakeMedia } from './call/fakeMedia.js';
+import { silentPush } from './push/silentPush.js';
 
 const memoryStorage = (entries = new Map()) => ({
   entries,
@@ -55,9 +55,12 @@ export const createDevice = (serverUrl, overrides) => ({
   pickers: { photo: jest.fn(), document: jest.fn() },
   DateInput: TypedDate,
   saveFile: jest.fn(),
-  ...documentPorts(),
-  ...callPorts(),
-  ...pushPorts(),
-  ...lockPorts(),
+  ...documentPorts,
+  room: createMemoryRoom().client,
+  media: createFakeMedia(),
+  push: silentPush(),
+  shareLink: jest.fn(async () => ({ copied: false })),
+  biometrics: { sensor: async () => 'FaceID', confirm: jest.fn(async () => true) },
+  otherTabs: { lock: () => {}, onLock: () => () => {} },
   ...overrides,
 });

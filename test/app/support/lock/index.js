@@ -1,4 +1,0 @@
-export const lockPorts = () => ({
-  biometrics: { sensor: async () => 'FaceID', confirm: jest.fn(async () => true) },
-  otherTabs: { lock: () => {}, onLock: () => () => {} },
-});
