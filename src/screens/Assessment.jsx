@@ -7,10 +7,10 @@ import { useTranslation } from 'react-i18next';
 import { v4 as uuid } from 'uuid';
 import { useSubmitAnswers } from '../api/services/assessments.js';
 import Question from '../components/assessments/Question.jsx';
-import QuestionProgress from '../components/assessments/QuestionProgress.jsx';
 import CrisisCard from '../components/crisis/CrisisCard.jsx';
 import DiscardGuard from '../components/forms/DiscardGuard.jsx';
 import ActionFailure from '../components/layout/ActionFailure.jsx';
+import ProgressBar from '../components/layout/ProgressBar.jsx';
 import Screen from '../components/layout/Screen.jsx';
 import { Button, Row, Text } from '../components/ui/index.js';
 import WrongAddress from '../components/wellbeing/WrongAddress.jsx';
@@ -78,7 +78,11 @@ const Runner = ({ definition }) => {
       scrollRef={page}
       footer={footer}
     >
-      <QuestionProgress number={place + 1} total={items.length} />
+      <ProgressBar
+        label={t('wellbeing.runner.position', { number: place + 1, total: items.length })}
+        value={place + 1}
+        max={items.length}
+      />
       <Question stem={stem} text={items[place].text} options={options} {...answer} />
       {items[place].riskFlag && showsRisk(form.values) && <CrisisCard onLayout={bringIntoView} />}
       <Text variant="caption" color="secondary">

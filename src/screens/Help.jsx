@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import CrisisLines from '../components/crisis/CrisisLines.jsx';
 import SafetyPlanRow from '../components/crisis/SafetyPlanRow.jsx';
+import Intro from '../components/layout/Intro.jsx';
 import Screen from '../components/layout/Screen.jsx';
-import { Callout, Card, Menu, Stack, Text } from '../components/ui/index.js';
+import { Callout, Card, Menu, Text } from '../components/ui/index.js';
 import { useUser } from '../store/account.js';
 
 const Help = () => {
@@ -10,12 +11,7 @@ const Help = () => {
   const isClient = useUser()?.role === 'client';
   return (
     <Screen title={t('wellbeing.help.title')} width="form">
-      <Stack gap="sm">
-        <Text variant="title" color="deep" heading={2}>
-          {t('wellbeing.help.headline')}
-        </Text>
-        <Text color="secondary">{t('wellbeing.help.lead')}</Text>
-      </Stack>
+      <Intro title={t('wellbeing.help.headline')} message={t('wellbeing.help.lead')} />
       <Card>
         <CrisisLines />
       </Card>

@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { useLibrary } from '../api/services/content.js';
 import ContentCard from '../components/content/ContentCard.jsx';
-import FilterChips from '../components/content/FilterChips.jsx';
 import NoMatches from '../components/content/NoMatches.jsx';
 import { topicOptions } from '../components/content/options.js';
+import ChipsField from '../components/forms/ChipsField.jsx';
+import Columns from '../components/layout/Columns.jsx';
 import List from '../components/layout/List.jsx';
 import Screen from '../components/layout/Screen.jsx';
 import { IconButton, Placeholder, SearchBox, Segments } from '../components/ui/index.js';
@@ -19,16 +20,18 @@ const Library = ({ navigation }) => {
     { value: 'video', label: t('content.library.videos') },
   ];
 
+  const topics = [{ value: '', label: t('content.library.allTopics') }, ...topicOptions(t)];
+
   const header = (
     <>
-      <SearchBox label={t('content.search')} {...filters.search} />
-      <Segments label={t('content.format')} options={types} {...filters.choice('type')} />
-      <FilterChips
-        label={t('content.topics')}
-        all={t('content.library.allTopics')}
-        options={topicOptions(t)}
-        {...filters.choice('topic')}
+      <Columns
+        gap="md"
+        first={<SearchBox label={t('content.search')} {...filters.search} />}
+        second={
+          <Segments label={t('content.format')} options={types} {...filters.choice('type')} />
+        }
       />
+      <ChipsField groupLabel={t('content.topics')} options={topics} {...filters.choice('topic')} />
     </>
   );
 

@@ -1,13 +1,14 @@
 import { useTranslation } from 'react-i18next';
+import ScreenMenu from '../components/accounts/ScreenMenu.jsx';
+import Columns from '../components/layout/Columns.jsx';
+import Point from '../components/layout/Point.jsx';
 import Screen from '../components/layout/Screen.jsx';
 import ExportMenu from '../components/privacy/ExportMenu.jsx';
 import PendingDeletion from '../components/privacy/PendingDeletion.jsx';
-import Point from '../components/privacy/Point.jsx';
 import WhoSeesWhat from '../components/privacy/WhoSeesWhat.jsx';
 import { Card, Menu, MenuRow, Text } from '../components/ui/index.js';
 import { useFormat } from '../hooks/useFormat.js';
 import { useUser } from '../store/account.js';
-import { useLock } from '../store/lock.js';
 
 const Consent = ({ audience, givenAt }) => {
   const { t } = useTranslation();
@@ -30,36 +31,34 @@ const Consent = ({ audience, givenAt }) => {
 const Privacy = ({ navigation }) => {
   const { t } = useTranslation();
   const { role, consentedAt, deletionRequestedAt } = useUser();
-  const lockIsOn = useLock(lock => Boolean(lock.settings));
   const isStaff = role === 'reviewer';
-  const linkTo = screen => ({
-    label: t(`accounts.rows.${screen}`),
-    onPress: () => navigation.navigate(screen),
-  });
   return (
-    <Screen title={t('privacy.title')}>
+    <Screen width="wide" title={t('privacy.title')}>
       {deletionRequestedAt && <PendingDeletion requestedAt={deletionRequestedAt} />}
-      <WhoSeesWhat audience={role} />
-      <Menu title={t('privacy.security')}>
-        <MenuRow
-          icon="lock-closed-outline"
-          hint={t(lockIsOn ? 'privacy.lock.on' : 'privacy.lock.off')}
-          {...linkTo('AppLock')}
-        />
-        <MenuRow icon="shield-checkmark-outline" {...linkTo('TwoStep')} />
-        <MenuRow icon="phone-portrait-outline" {...linkTo('Devices')} />
-        <MenuRow icon="key-outline" {...linkTo('ChangePassword')} />
-        <MenuRow icon="mail-outline" {...linkTo('ChangeEmail')} />
-      </Menu>
-      <ExportMenu title={t('privacy.export.title')} />
-      {!isStaff && (
-        <>
-          <Consent audience={role} givenAt={consentedAt} />
-          <Menu>
-            <MenuRow danger icon="trash-outline" {...linkTo('RequestDeletion')} />
-          </Menu>
-        </>
-      )}
+      <Columns
+        first={
+          <>
+            <WhoSeesWhat audience={role} />
+            {!isStaff && <Consent audience={role} givenAt={consentedAt} />}
+          </>
+        }
+        second={
+          <>
+            <ScreenMenu name="security" />
+            <ExportMenu title={t('privacy.export.title')} />
+            {!isStaff && (
+              <Menu>
+                <MenuRow
+                  danger
+                  icon="trash-outline"
+                  label={t('accounts.rows.RequestDeletion')}
+                  onPress={() => navigation.navigate('RequestDeletion')}
+                />
+              </Menu>
+            )}
+          </>
+        }
+      />
     </Screen>
   );
 };

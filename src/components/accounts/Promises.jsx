@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { IconDisc, Row, Stack, Text } from '../ui/index.js';
+import Point from '../layout/Point.jsx';
+import { Stack } from '../ui/index.js';
 
 const ICONS = {
   vetted: 'shield-checkmark-outline',
@@ -12,12 +13,12 @@ const Promises = () => {
   return (
     <Stack role="list" gap="sm">
       {Object.entries(ICONS).map(([promise, icon]) => (
-        <Row key={promise} role="listitem">
-          <IconDisc icon={icon} size={36} />
-          <Text variant="small" grow>
-            {t(`accounts.welcome.promises.${promise}`)}
-          </Text>
-        </Row>
+        <Point
+          key={promise}
+          role="listitem"
+          icon={icon}
+          text={t(`accounts.welcome.promises.${promise}`)}
+        />
       ))}
     </Stack>
   );

@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { showError } from '../../api/errors.js';
 import { ports } from '../../ports/index.js';
 import { radius, space, themedStyles } from '../../theme/index.js';
+import Intro from '../layout/Intro.jsx';
 import { Button, Card, Row, Text } from '../ui/index.js';
-import Intro from './Intro.jsx';
 
 const RecoveryCodes = ({ codes, onDone }) => {
   const { t } = useTranslation();

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSetUpTwoStep } from '../../api/services/security.js';
+import Intro from '../layout/Intro.jsx';
 import { Button, Callout } from '../ui/index.js';
-import Intro from './Intro.jsx';
 import ProofSheet from './ProofSheet.jsx';
 
 const TwoStepOff = ({ security, onAuthenticator }) => {

@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRenewRecoveryCodes, useTurnOffTwoStep } from '../../api/services/security.js';
 import { showToast } from '../../store/toast.js';
+import Intro from '../layout/Intro.jsx';
 import { Menu, MenuRow } from '../ui/index.js';
-import Intro from './Intro.jsx';
 import ProofSheet from './ProofSheet.jsx';
 
 const TwoStepOn = ({ security, onRecoveryCodes }) => {

@@ -1,15 +1,16 @@
 import { formatZone } from '@alento/domain/time.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { showError } from '../../api/errors.js';
 import { useSaveProfile } from '../../api/services/profile.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useUser } from '../../store/account.js';
 import { now } from '../../store/clock.js';
 import { showToast } from '../../store/toast.js';
-import { showError } from '../../api/errors.js';
 import ConfirmSheet from '../layout/ConfirmSheet.jsx';
+import Offer from '../layout/Offer.jsx';
 import ZoneChangeWarning from '../practice/ZoneChangeWarning.jsx';
-import { Button, Card, IconDisc, Row, Stack, Text } from '../ui/index.js';
+import { Button } from '../ui/index.js';
 
 const ZoneOfferCard = ({ zone, onDecline }) => {
   const { t } = useTranslation();
@@ -28,19 +29,12 @@ const ZoneOfferCard = ({ zone, onDecline }) => {
   };
 
   return (
-    <Card compact>
-      <Row align="flex-start">
-        <IconDisc icon="earth-outline" />
-        <Stack gap="xs" grow>
-          <Text variant="strong" heading={2}>
-            {t('accounts.zone.title')}
-          </Text>
-          <Text variant="small" color="secondary">
-            {t('accounts.zone.message', zones)}
-          </Text>
-        </Stack>
-      </Row>
-      <Row gap="sm" wrap>
+    <>
+      <Offer
+        icon="earth-outline"
+        title={t('accounts.zone.title')}
+        message={t('accounts.zone.message', zones)}
+      >
         <Button
           small
           grow
@@ -50,7 +44,7 @@ const ZoneOfferCard = ({ zone, onDecline }) => {
           onPress={needsWarning ? () => setWarning(true) : switchZone}
         />
         <Button small grow variant="plain" label={t('accounts.zone.keep')} onPress={onDecline} />
-      </Row>
+      </Offer>
       {warning && (
         <ConfirmSheet
           title={t('accounts.zone.confirm', zones)}
@@ -61,7 +55,7 @@ const ZoneOfferCard = ({ zone, onDecline }) => {
           <ZoneChangeWarning timeZone={zone} />
         </ConfirmSheet>
       )}
-    </Card>
+    </>
   );
 };
 

@@ -11,11 +11,11 @@ import { ports } from '../../ports/index.js';
 import ChipsField from '../forms/ChipsField.jsx';
 import DiscardGuard from '../forms/DiscardGuard.jsx';
 import PriceField from '../forms/PriceField.jsx';
+import SendingBar from '../forms/SendingBar.jsx';
 import SubmitButton from '../forms/SubmitButton.jsx';
 import TextField from '../forms/TextField.jsx';
 import { Card, Section } from '../ui/index.js';
 import FileField from './FileField.jsx';
-import SendingBar from './SendingBar.jsx';
 
 const Part = props => (
   <Card>

@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useMyApplication } from '../../api/services/applications.js';
 import { space } from '../../theme/index.js';
-import { Button, Card, IconDisc, Row, Text } from '../ui/index.js';
+import Offer from '../layout/Offer.jsx';
+import { Button } from '../ui/index.js';
 import StandingNote from './StandingNote.jsx';
 
 /** Invites a psychologist to apply, or says why clients cannot find them yet. */
@@ -16,16 +17,14 @@ const ApplicationStatus = () => {
   if (application === undefined || application?.status === 'approved') return null;
   if (application === null) {
     return (
-      <Card tinted>
-        <Row>
-          <IconDisc icon="ribbon-outline" tone="lavender" size={48} />
-          <Text variant="subheading" heading={2} grow>
-            {t('psychologists.application.inviteTitle')}
-          </Text>
-        </Row>
-        <Text>{t('psychologists.application.inviteMessage')}</Text>
-        <Button label={t('psychologists.application.start')} onPress={open} />
-      </Card>
+      <Offer
+        icon="ribbon-outline"
+        tone="lavender"
+        title={t('psychologists.application.inviteTitle')}
+        message={t('psychologists.application.inviteMessage')}
+      >
+        <Button grow label={t('psychologists.application.start')} onPress={open} />
+      </Offer>
     );
   }
   return (

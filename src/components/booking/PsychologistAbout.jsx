@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { Card, Fact, Row, Section, Tag, Text } from '../ui/index.js';
 
-const PsychologistAbout = ({ psychologist: { bio, specialties, approach, languages } }) => {
+const PsychologistAbout = ({ psychologist, title, children }) => {
   const { t } = useTranslation();
+  const { bio, specialties, approach, languages } = psychologist;
   return (
     <Card compact gap="lg">
-      <Section title={t('booking.detail.about')}>
+      <Section title={title ?? t('booking.detail.about')}>
         <Text selectable>{bio}</Text>
         <Row gap="sm" wrap>
           {specialties.map(specialty => (
@@ -24,6 +25,7 @@ const PsychologistAbout = ({ psychologist: { bio, specialties, approach, languag
         label={t('booking.detail.languages')}
         value={languages.map(language => t(`common.languages.${language}`)).join(', ')}
       />
+      {children}
     </Card>
   );
 };

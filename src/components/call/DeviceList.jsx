@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { canChoose, KINDS } from '../../call/devices.js';
-import { Icon, IconButton, IconDisc, MenuRow, Row, Stack, Text } from '../ui/index.js';
+import OptionList from '../forms/OptionList.jsx';
+import { IconButton, IconDisc, Row, Stack, Text } from '../ui/index.js';
 import { DEVICE_ICONS } from './DeviceControls.jsx';
 import DeviceProblem from './DeviceProblem.jsx';
 import SoundMeter from './SoundMeter.jsx';
@@ -20,21 +20,6 @@ const statusOf = ({ on, capture, problem }) => {
   if (!on) return 'off';
   return capture ? 'ready' : 'opening';
 };
-
-const Sources = ({ label, device: { sources, sourceId }, onChoose }) => (
-  <View role="radiogroup" aria-label={label}>
-    {sources.map(source => (
-      <MenuRow
-        key={source.id}
-        role="radio"
-        aria-checked={source.id === sourceId}
-        label={source.label}
-        end={source.id === sourceId && <Icon name="checkmark-circle" size={22} color="primary" />}
-        onPress={() => onChoose(source.id)}
-      />
-    ))}
-  </View>
-);
 
 const Device = ({ devices, kind }) => {
   const { t } = useTranslation();
@@ -63,10 +48,11 @@ const Device = ({ devices, kind }) => {
         )}
       </Row>
       {offersChoice && choosing && (
-        <Sources
+        <OptionList
           label={t(`call.choose.${kind}`)}
-          device={device}
-          onChoose={sourceId => devices.choose(kind, sourceId)}
+          options={device.sources.map(({ id, label }) => ({ value: id, label }))}
+          value={device.sourceId}
+          onChange={sourceId => devices.choose(kind, sourceId)}
         />
       )}
       {device.problem && (

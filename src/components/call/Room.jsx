@@ -5,10 +5,10 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { useCall } from '../../hooks/call/useCall.js';
 import { useWideWindow } from '../../hooks/useWideWindow.js';
 import { space, themedStyles } from '../../theme/index.js';
+import LeaveGuard from '../layout/LeaveGuard.jsx';
 import { Sheet } from '../ui/index.js';
 import Conversation from './Conversation.jsx';
 import DeviceList from './DeviceList.jsx';
-import LeaveGuard from './LeaveGuard.jsx';
 import RoomHeader from './RoomHeader.jsx';
 import RoomNotices from './RoomNotices.jsx';
 import Stage from './Stage.jsx';
@@ -61,7 +61,12 @@ const Room = ({ ticket, devices, onEnd }) => {
           <DeviceList devices={devices} />
         </Sheet>
       )}
-      <LeaveGuard />
+      {/* A stray swipe or press of Back must not hang up. */}
+      <LeaveGuard
+        title={t('call.leaveQuestion')}
+        confirmLabel={t('call.leave')}
+        keepLabel={t('call.stay')}
+      />
     </KeyboardAvoidingView>
   );
 };

@@ -1,23 +1,12 @@
-import { View } from 'react-native';
-import { radius, space, themedStyles } from '../../theme/index.js';
-import { IconButton, Text } from '../ui/index.js';
+import { radius, themedStyles } from '../../theme/index.js';
+import { IconButton } from '../ui/index.js';
 
 const INKS = { idle: 'onStage', active: 'onPrimary', off: 'danger', leave: 'onPrimary' };
 
-/** A control on the dark stage. `badge` is a short text at its corner. */
-const RoundButton = ({ look = 'idle', badge, ...props }) => {
+/** A control on the dark stage. */
+const RoundButton = ({ look = 'idle', ...props }) => {
   const styles = useStyles();
-  return (
-    <IconButton plain color={INKS[look]} style={[styles.button, styles[look]]} {...props}>
-      {badge && (
-        <View aria-hidden style={styles.badge}>
-          <Text variant="tab" color="stage" allowFontScaling={false} center>
-            {badge}
-          </Text>
-        </View>
-      )}
-    </IconButton>
-  );
+  return <IconButton plain color={INKS[look]} style={[styles.button, styles[look]]} {...props} />;
 };
 
 const useStyles = themedStyles(colors => ({
@@ -27,16 +16,6 @@ const useStyles = themedStyles(colors => ({
   off: { borderWidth: 1.5, borderColor: colors.danger, backgroundColor: colors.dangerTint },
   // Ionicons has no hung-up receiver, so the raised one is turned over.
   leave: { backgroundColor: colors.danger, transform: [{ rotate: '135deg' }] },
-  badge: {
-    position: 'absolute',
-    top: -2,
-    right: -2,
-    minWidth: 18,
-    paddingHorizontal: space.xs,
-    paddingVertical: 2,
-    borderRadius: radius.pill,
-    backgroundColor: colors.accent,
-  },
 }));
 
 export default RoundButton;

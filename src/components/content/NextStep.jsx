@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { useOpenTab } from '../../hooks/useRoutes.js';
 import HelpLink from '../crisis/HelpLink.jsx';
-import { Button, Card, Text } from '../ui/index.js';
+import Offer from '../layout/Offer.jsx';
+import { Button, Text } from '../ui/index.js';
 
 /** Closes every item: what it is not, and where to turn from here. */
 const NextStep = ({ item }) => {
@@ -9,16 +10,17 @@ const NextStep = ({ item }) => {
   const openTab = useOpenTab();
   return (
     <>
-      <Card tinted>
-        <Text variant="subheading" heading={2}>
-          {t('content.next.title')}
-        </Text>
-        <Text variant="small">{t('content.next.message')}</Text>
+      <Offer
+        icon="people-outline"
+        title={t('content.next.title')}
+        message={t('content.next.message')}
+      >
         <Button
+          grow
           label={t('content.next.find')}
           onPress={() => openTab('Find', { specialty: item.topics[0] })}
         />
-      </Card>
+      </Offer>
       <HelpLink />
       {item.modelWritten && (
         <Text variant="caption" color="secondary" center>

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useWideWindow } from '../../hooks/useWideWindow.js';
-import SendingBar from '../applications/SendingBar.jsx';
+import SendingBar from '../forms/SendingBar.jsx';
 import { failureOf } from '../forms/SubmitButton.jsx';
 import ActionFailure from '../layout/ActionFailure.jsx';
 import { Button, Row, Stack } from '../ui/index.js';

@@ -1,8 +1,8 @@
 import { matchesSearch } from '@alento/domain/text.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Icon, MenuRow, SearchBox, Sheet, Text } from '../ui/index.js';
+import { SearchBox, Sheet, Text } from '../ui/index.js';
+import OptionList from './OptionList.jsx';
 
 const MOST_SHOWN = 40;
 
@@ -14,8 +14,8 @@ const OptionSheet = ({ title, options, value, onChange, onClose }) => {
     matchesSearch(`${label} ${hint} ${keywords}`, search),
   );
 
-  const choose = option => {
-    onChange(option.value);
+  const choose = chosen => {
+    onChange(chosen);
     onClose();
   };
 
@@ -25,21 +25,12 @@ const OptionSheet = ({ title, options, value, onChange, onClose }) => {
       onClose={onClose}
       pinned={<SearchBox label={t('common.search')} value={search} onChange={setSearch} />}
     >
-      <View role="radiogroup" aria-label={title}>
-        {found.slice(0, MOST_SHOWN).map(option => (
-          <MenuRow
-            key={option.value}
-            role="radio"
-            aria-checked={option.value === value}
-            label={option.label}
-            hint={option.hint}
-            end={
-              option.value === value && <Icon name="checkmark-circle" size={22} color="primary" />
-            }
-            onPress={() => choose(option)}
-          />
-        ))}
-      </View>
+      <OptionList
+        label={title}
+        options={found.slice(0, MOST_SHOWN)}
+        value={value}
+        onChange={choose}
+      />
       {(found.length === 0 || found.length > MOST_SHOWN) && (
         <Text variant="small" color="secondary" center>
           {t(found.length === 0 ? 'common.nothingFound' : 'common.searchForMore')}

@@ -3,10 +3,10 @@ import { useWideWindow } from '../../hooks/useWideWindow.js';
 import { Stack } from '../ui/index.js';
 
 /** Two columns in a wide window; one above the other in a narrow one. */
-const Columns = ({ first, second }) => {
+const Columns = ({ first, second, gap = 'xl' }) => {
   const wide = useWideWindow();
   return (
-    <Stack gap="xl" style={wide && styles.sideBySide}>
+    <Stack gap={gap} style={wide && styles.sideBySide}>
       <Stack gap="xl" grow={wide}>
         {first}
       </Stack>

@@ -1,16 +1,17 @@
 import { PIN_TRIES } from '@alento/domain/pin.js';
 import { useTranslation } from 'react-i18next';
-import Point from '../privacy/Point.jsx';
-import { Button, Card, Placeholder } from '../ui/index.js';
+import Intro from '../layout/Intro.jsx';
+import Point from '../layout/Point.jsx';
+import { Button, Card } from '../ui/index.js';
 
 const LockInvite = ({ onAccept }) => {
   const { t } = useTranslation();
   return (
     <>
-      <Placeholder
+      <Intro
         icon="lock-closed-outline"
         title={t('privacy.lock.inviteTitle')}
-        hint={t('privacy.lock.inviteHint')}
+        message={t('privacy.lock.inviteHint')}
       />
       <Card gap="lg">
         <Point icon="videocam-outline" text={t('privacy.lock.neverInCall')} />

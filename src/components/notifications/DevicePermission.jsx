@@ -3,7 +3,8 @@ import { showError } from '../../api/errors.js';
 import { useSendTestReminder } from '../../api/services/notificationSettings.js';
 import { usePushPermission, useRequestPushPermission } from '../../api/services/push.js';
 import { ports } from '../../ports/index.js';
-import { Button, Card, IconDisc, Row, Stack, Text } from '../ui/index.js';
+import Offer from '../layout/Offer.jsx';
+import { Button, Callout } from '../ui/index.js';
 
 const LOOKS = {
   granted: { icon: 'notifications-outline', tone: 'success' },
@@ -20,43 +21,40 @@ const DevicePermission = () => {
   const test = useSendTestReminder();
   if (!permission) return null;
   return (
-    <Card compact>
-      <Row align="flex-start">
-        <IconDisc {...LOOKS[permission]} size={36} square />
-        <Stack gap="xs" grow>
-          <Text variant="strong" heading={2}>
-            {t(`notifications.permission.${permission}`)}
-          </Text>
-          <Text variant="small" color="secondary">
-            {t(`notifications.permissionHint.${permission}`)}
-          </Text>
-        </Stack>
-      </Row>
-      {permission === 'denied' && (
+    <>
+      <Offer
+        {...LOOKS[permission]}
+        title={t(`notifications.permission.${permission}`)}
+        message={t(`notifications.permissionHint.${permission}`)}
+      >
+        {permission === 'denied' && (
+          <Button
+            small
+            grow
+            label={t('notifications.allow')}
+            busy={request.isPending}
+            onPress={request.mutate}
+          />
+        )}
+        {permission === 'blocked' && ports.push.openSettings && (
+          <Button
+            small
+            grow
+            label={t('notifications.openSettings')}
+            onPress={() => ports.push.openSettings().catch(showError)}
+          />
+        )}
         <Button
-          label={t('notifications.allow')}
-          busy={request.isPending}
-          onPress={request.mutate}
+          small
+          grow
+          variant="tinted"
+          label={t('notifications.sendTest')}
+          busy={test.isPending}
+          onPress={test.mutate}
         />
-      )}
-      {permission === 'blocked' && ports.push.openSettings && (
-        <Button
-          label={t('notifications.openSettings')}
-          onPress={() => ports.push.openSettings().catch(showError)}
-        />
-      )}
-      <Button
-        variant="tinted"
-        label={t('notifications.sendTest')}
-        busy={test.isPending}
-        onPress={test.mutate}
-      />
-      {test.isSuccess && (
-        <Text variant="small" color="secondary" center>
-          {t('notifications.testSent')}
-        </Text>
-      )}
-    </Card>
+      </Offer>
+      {test.isSuccess && <Callout tone="success" message={t('notifications.testSent')} />}
+    </>
   );
 };
 

@@ -5,7 +5,8 @@ import {
   usePushPermission,
   useRequestPushPermission,
 } from '../../api/services/push.js';
-import { Button, Card, IconDisc, Row, Stack, Text } from '../ui/index.js';
+import Offer from '../layout/Offer.jsx';
+import { Button } from '../ui/index.js';
 
 /** Gives the reason before the system asks, since the system may ask only once. */
 const PermissionInvite = () => {
@@ -22,23 +23,14 @@ const PermissionInvite = () => {
   };
 
   return (
-    <Card compact>
-      <Row align="flex-start">
-        <IconDisc icon="alarm-outline" />
-        <Stack gap="xs" grow>
-          <Text variant="strong" heading={2}>
-            {t('notifications.invite.title')}
-          </Text>
-          <Text variant="small" color="secondary">
-            {t('notifications.invite.reason')}
-          </Text>
-        </Stack>
-      </Row>
-      <Row gap="sm" justify="flex-end" wrap>
-        <Button small variant="plain" label={t('common.notNow')} onPress={answer.mutate} />
-        <Button small variant="tinted" label={t('notifications.allow')} onPress={accept} />
-      </Row>
-    </Card>
+    <Offer
+      icon="alarm-outline"
+      title={t('notifications.invite.title')}
+      message={t('notifications.invite.reason')}
+    >
+      <Button small grow variant="tinted" label={t('notifications.allow')} onPress={accept} />
+      <Button small grow variant="plain" label={t('common.notNow')} onPress={answer.mutate} />
+    </Offer>
   );
 };
 

@@ -1,7 +1,7 @@
 import { ERASURE_DAYS } from '@alento/domain/erasure.js';
 import { useTranslation } from 'react-i18next';
+import Point from '../layout/Point.jsx';
 import { Card, Text } from '../ui/index.js';
-import Point from './Point.jsx';
 
 const DeletionTerms = ({ audience }) => {
   const { t } = useTranslation();

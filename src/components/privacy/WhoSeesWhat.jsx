@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
+import Point from '../layout/Point.jsx';
 import { Card, Text } from '../ui/index.js';
-import Point from './Point.jsx';
 
 const CALLS = { calls: 'videocam-outline' };
 const TRACKING = { tracking: 'eye-off-outline' };

@@ -45,7 +45,7 @@ const useStyles = themedStyles(colors => ({
   input: {
     ...typography.body,
     lineHeight: undefined,
-    minHeight: 48,
+    minHeight: 52,
     paddingHorizontal: 46,
     borderRadius: radius.pill,
     borderWidth: 1,

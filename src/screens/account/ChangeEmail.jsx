@@ -12,9 +12,9 @@ import {
 } from '../../api/services/security.js';
 import CodeField from '../../components/accounts/CodeField.jsx';
 import EmailField from '../../components/accounts/EmailField.jsx';
-import Intro from '../../components/accounts/Intro.jsx';
 import ProofFields, { emptyProof } from '../../components/accounts/ProofFields.jsx';
 import SubmitButton from '../../components/forms/SubmitButton.jsx';
+import Intro from '../../components/layout/Intro.jsx';
 import Loaded from '../../components/layout/Loaded.jsx';
 import Screen from '../../components/layout/Screen.jsx';
 import { Button, Card, Fact } from '../../components/ui/index.js';

@@ -2,11 +2,11 @@ import { CODE_MINUTES, codeSignInSchema } from '@alento/domain/schemas/credentia
 import { useTranslation } from 'react-i18next';
 import CodeField from '../../components/accounts/CodeField.jsx';
 import EmailField from '../../components/accounts/EmailField.jsx';
-import Intro from '../../components/accounts/Intro.jsx';
 import NewPasswordField from '../../components/accounts/NewPasswordField.jsx';
 import SecondStepSheet from '../../components/accounts/SecondStepSheet.jsx';
 import SendCodeButton from '../../components/accounts/SendCodeButton.jsx';
 import SubmitButton from '../../components/forms/SubmitButton.jsx';
+import Intro from '../../components/layout/Intro.jsx';
 import Screen from '../../components/layout/Screen.jsx';
 import { Card, Stack, Text } from '../../components/ui/index.js';
 import { useSignInForm } from '../../hooks/accounts/useSignInForm.js';

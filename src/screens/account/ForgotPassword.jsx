@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import CodeRequestForm from '../../components/accounts/CodeRequestForm.jsx';
-import Intro from '../../components/accounts/Intro.jsx';
+import Intro from '../../components/layout/Intro.jsx';
 import Screen from '../../components/layout/Screen.jsx';
 import { Card } from '../../components/ui/index.js';
 

@@ -1,8 +1,8 @@
 import { SIGN_UP_ROLES } from '@alento/domain/schemas/users.js';
 import { useTranslation } from 'react-i18next';
 import { useSignOut } from '../../api/services/signOut.js';
-import Intro from '../../components/accounts/Intro.jsx';
 import HelpLink from '../../components/crisis/HelpLink.jsx';
+import Intro from '../../components/layout/Intro.jsx';
 import Screen from '../../components/layout/Screen.jsx';
 import { Button, Card, Icon, IconDisc, Logo, Row, Stack, Text } from '../../components/ui/index.js';
 

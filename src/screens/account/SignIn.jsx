@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import CodeRequestForm from '../../components/accounts/CodeRequestForm.jsx';
-import Intro from '../../components/accounts/Intro.jsx';
 import PasswordForm from '../../components/accounts/PasswordForm.jsx';
+import Intro from '../../components/layout/Intro.jsx';
 import Screen from '../../components/layout/Screen.jsx';
 import { Button, Card, Segments } from '../../components/ui/index.js';
 

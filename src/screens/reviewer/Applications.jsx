@@ -2,33 +2,35 @@ import { REVIEW_QUEUES } from '@alento/domain/schemas/applications.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApplicationQueue } from '../../api/services/applications.js';
+import Columns from '../../components/layout/Columns.jsx';
 import List from '../../components/layout/List.jsx';
 import Screen from '../../components/layout/Screen.jsx';
 import QueuedApplication from '../../components/review/QueuedApplication.jsx';
-import { Placeholder, Row, SearchBox, Segments, Stack } from '../../components/ui/index.js';
+import { Placeholder, SearchBox, Segments } from '../../components/ui/index.js';
 import { useSearchText } from '../../hooks/useSearchText.js';
-import { useWideWindow } from '../../hooks/useWideWindow.js';
 
 const Applications = ({ navigation }) => {
   const { t } = useTranslation();
-  const wide = useWideWindow();
   const [queue, setQueue] = useState('waiting');
   const { text, setText, searched } = useSearchText();
   const applications = useApplicationQueue({ queue, q: searched });
-  const Controls = wide ? Row : Stack;
 
   const header = (
-    <Controls>
-      <Segments
-        label={t('psychologists.review.queues')}
-        options={REVIEW_QUEUES.map(value => ({ value, label: t(`psychologists.queues.${value}`) }))}
-        value={queue}
-        onChange={setQueue}
-      />
-      <Stack grow={wide}>
-        <SearchBox label={t('psychologists.review.search')} value={text} onChange={setText} />
-      </Stack>
-    </Controls>
+    <Columns
+      gap="md"
+      first={<SearchBox label={t('psychologists.review.search')} value={text} onChange={setText} />}
+      second={
+        <Segments
+          label={t('psychologists.review.queues')}
+          options={REVIEW_QUEUES.map(value => ({
+            value,
+            label: t(`psychologists.queues.${value}`),
+          }))}
+          value={queue}
+          onChange={setQueue}
+        />
+      }
+    />
   );
 
   const empty = searched ? (

@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { useDeskItems } from '../../api/services/contentDesk.js';
 import ContentCard from '../../components/content/ContentCard.jsx';
-import FilterChips from '../../components/content/FilterChips.jsx';
 import NoMatches from '../../components/content/NoMatches.jsx';
 import { languageOptions } from '../../components/content/options.js';
 import StatusTags from '../../components/contentDesk/StatusTags.jsx';
+import ChipsField from '../../components/forms/ChipsField.jsx';
+import Columns from '../../components/layout/Columns.jsx';
 import List from '../../components/layout/List.jsx';
 import Screen from '../../components/layout/Screen.jsx';
 import { Button, Placeholder, SearchBox, Segments } from '../../components/ui/index.js';
@@ -20,14 +21,24 @@ const ContentDesk = ({ navigation }) => {
     { value: 'published', label: t('content.desk.published') },
   ];
 
+  const languages = [{ value: '', label: t('content.desk.allLanguages') }, ...languageOptions(t)];
+
   const header = (
     <>
-      <SearchBox label={t('content.search')} {...filters.search} />
-      <Segments label={t('content.desk.status')} options={statuses} {...filters.choice('status')} />
-      <FilterChips
-        label={t('content.language')}
-        all={t('content.desk.allLanguages')}
-        options={languageOptions(t)}
+      <Columns
+        gap="md"
+        first={<SearchBox label={t('content.search')} {...filters.search} />}
+        second={
+          <Segments
+            label={t('content.desk.status')}
+            options={statuses}
+            {...filters.choice('status')}
+          />
+        }
+      />
+      <ChipsField
+        groupLabel={t('content.language')}
+        options={languages}
         {...filters.choice('language')}
       />
     </>

@@ -4,7 +4,7 @@ import { IconDisc, Stack, Text } from '../ui/index.js';
 /** Opens a screen that asks for one thing, by saying what and why. */
 const Intro = ({ icon, tone, title, message }) => (
   <Stack align="center" gap="sm">
-    <IconDisc icon={icon} tone={tone} size={64} />
+    {icon && <IconDisc icon={icon} tone={tone} size={64} />}
     <Text variant="title" color="deep" heading={2} center>
       {title}
     </Text>

@@ -1,28 +1,26 @@
-import { useTranslation } from 'react-i18next';
 import { Bar } from 'react-native-progress';
 import { useReducedMotion } from '../../hooks/useReducedMotion.js';
 import { useColors } from '../../theme/index.js';
 import { Stack, Text } from '../ui/index.js';
 
-const QuestionProgress = ({ number, total }) => {
-  const { t } = useTranslation();
+/** `label` says in words how far `value` is on its way to `max`. */
+const ProgressBar = ({ label, value, max }) => {
   const colors = useColors();
-  const label = t('wellbeing.runner.position', { number, total });
   return (
     <Stack
       accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}
-      aria-valuemax={total}
-      aria-valuenow={number}
+      aria-valuemax={max}
+      aria-valuenow={value}
       gap="sm"
     >
       <Text variant="label" color="deep">
         {label}
       </Text>
       <Bar
-        progress={number / total}
+        progress={value / max}
         animated={!useReducedMotion()}
         width={null}
         height={8}
@@ -34,4 +32,4 @@ const QuestionProgress = ({ number, total }) => {
   );
 };
 
-export default QuestionProgress;
+export default ProgressBar;

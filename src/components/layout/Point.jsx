@@ -1,8 +1,8 @@
 import { IconDisc, Row, Stack, Text } from '../ui/index.js';
 
 /** One statement in a list of them. */
-const Point = ({ icon, tone, title, text }) => (
-  <Row align={title ? 'flex-start' : 'center'}>
+const Point = ({ icon, tone, title, text, ...row }) => (
+  <Row align={title ? 'flex-start' : 'center'} {...row}>
     <IconDisc icon={icon} tone={tone} size={36} square />
     <Stack gap="none" grow>
       {title && <Text variant="smallStrong">{title}</Text>}

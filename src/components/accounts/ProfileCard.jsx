@@ -1,0 +1,38 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { LANGUAGE_NAMES } from '../../config/i18n.js';
+import { useFormat } from '../../hooks/useFormat.js';
+import { Avatar, Button, Card, Row, Stack, Tag, Text } from '../ui/index.js';
+
+const ProfileCard = ({ user }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const format = useFormat();
+  return (
+    <Card compact gap="lg">
+      <Row gap="lg">
+        <Avatar name={user.displayName} size={64} />
+        <Stack gap="none" grow>
+          <Text variant="heading">{user.displayName}</Text>
+          <Text variant="small" color="secondary">
+            {user.email}
+          </Text>
+        </Stack>
+      </Row>
+      <Row gap="sm" wrap>
+        {user.role !== 'client' && <Tag label={t(`common.roles.${user.role}`)} />}
+        <Tag tone="neutral" icon="earth-outline" label={format.zone()} />
+        <Tag tone="neutral" icon="language-outline" label={LANGUAGE_NAMES[user.language]} />
+      </Row>
+      <Button
+        small
+        variant="tinted"
+        icon="create-outline"
+        label={t('accounts.edit.title')}
+        onPress={() => navigation.navigate('EditProfile')}
+      />
+    </Card>
+  );
+};
+
+export default ProfileCard;
