@@ -20,14 +20,16 @@
         <h2>Sign in with one click</h2>
         <p>
           Everyone in the demo is fictional. The password of each login is
-          <code id="password"></code>.
+          <code id="password"></code>. Tabs share one sign-in, so use a private window to be two
+          people at once.
         </p>
         <div id="logins" class="row"></div>
       </section>
       <section>
         <h2>Try a call</h2>
         <p>Each side opens under its own host name, so one browser can be both people.</p>
-        <div id="call" class="row"><button id="start-session">Start a session now</button></div>
+        <div class="row"><button id="start-session">Start a session now</button></div>
+        <div id="call" class="row"></div>
       </section>
       <section>
         <h2>Clock</h2>
@@ -48,7 +50,7 @@
         <p>
           Everything the server sends, sign-in codes included, arrives here and goes no further.
         </p>
-        <div id="mail"></div>
+        <div id="mail"><p>Nothing yet.</p></div>
       </section>
     </main>
   </body>

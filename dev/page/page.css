@@ -19,6 +19,16 @@ header,
   gap: 8px 12px;
   margin: 12px 0;
 }
+.row:empty {
+  display: none;
+}
+code {
+  padding: 2px 6px;
+  border-radius: 6px;
+  white-space: nowrap;
+  user-select: all;
+  background: #8882;
+}
 h1 {
   flex: 1;
   margin: 0;

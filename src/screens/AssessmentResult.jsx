@@ -11,7 +11,6 @@ import Screen from '../components/layout/Screen.jsx';
 import { Button, Card, Fact, Section, Text } from '../components/ui/index.js';
 import DeleteRecord from '../components/wellbeing/DeleteRecord.jsx';
 import PrivateNote from '../components/wellbeing/PrivateNote.jsx';
-import { useFormat } from '../hooks/useFormat.js';
 import { useGoBack, useOpenTab } from '../hooks/useRoutes.js';
 
 const Outcome = ({ result }) => {
@@ -46,14 +45,12 @@ const Outcome = ({ result }) => {
 
 const AssessmentResult = ({ route }) => {
   const { t } = useTranslation();
-  const format = useFormat();
   const goBack = useGoBack();
   const query = useResult(route.params.id);
   const deletion = useDeleteResult(route.params.id);
 
   const header = query.data && {
     title: t(`wellbeing.questionnaires.${query.data.definitionId}`),
-    overline: format.dayOf(query.data.takenAt, 'withYear'),
     actions: (
       <DeleteRecord
         label={t('wellbeing.result.delete')}

@@ -10,8 +10,9 @@ import TextField from '../components/forms/TextField.jsx';
 import ActionFailure from '../components/layout/ActionFailure.jsx';
 import Loaded from '../components/layout/Loaded.jsx';
 import Screen from '../components/layout/Screen.jsx';
-import { useForm } from '../hooks/useForm.js';
+import { Card } from '../components/ui/index.js';
 import { useRetryKey } from '../hooks/sessions/useRetryKey.js';
+import { useForm } from '../hooks/useForm.js';
 import { useOpenTab } from '../hooks/useRoutes.js';
 import { showToast } from '../store/toast.js';
 
@@ -61,13 +62,15 @@ const ConfirmBooking = ({ route: { params }, navigation }) => {
           {details => <BookingSummary psychologist={details} startsAt={startsAt} />}
         </Loaded>
       )}
-      <TextField
-        multiline
-        label={t('booking.confirm.note')}
-        hint={t('booking.confirm.noteHint')}
-        limit={MAX_NOTE_LENGTH}
-        {...form.field('clientNote')}
-      />
+      <Card>
+        <TextField
+          multiline
+          label={t('booking.confirm.note')}
+          hint={t('booking.confirm.noteHint')}
+          limit={MAX_NOTE_LENGTH}
+          {...form.field('clientNote')}
+        />
+      </Card>
       <DiscardGuard form={form} />
     </Screen>
   );

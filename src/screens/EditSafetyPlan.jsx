@@ -7,6 +7,7 @@ import SubmitButton from '../components/forms/SubmitButton.jsx';
 import TextField from '../components/forms/TextField.jsx';
 import Loaded from '../components/layout/Loaded.jsx';
 import Screen from '../components/layout/Screen.jsx';
+import { Card } from '../components/ui/index.js';
 import PrivateNote from '../components/wellbeing/PrivateNote.jsx';
 import { useForm } from '../hooks/useForm.js';
 import { useGoBack } from '../hooks/useRoutes.js';
@@ -27,20 +28,22 @@ const PlanForm = ({ plan: { updatedAt, ...draft } }) => {
   });
   return (
     <>
-      <TextField
-        multiline
-        label={t('wellbeing.plan.warningSigns')}
-        placeholder={t('wellbeing.plan.warningSignsHint')}
-        limit={MAX_PLAN_TEXT_LENGTH}
-        {...form.field('warningSigns')}
-      />
-      <TextField
-        multiline
-        label={t('wellbeing.plan.whatHelps')}
-        placeholder={t('wellbeing.plan.whatHelpsHint')}
-        limit={MAX_PLAN_TEXT_LENGTH}
-        {...form.field('whatHelps')}
-      />
+      <Card compact gap="lg">
+        <TextField
+          multiline
+          label={t('wellbeing.plan.warningSigns')}
+          placeholder={t('wellbeing.plan.warningSignsHint')}
+          limit={MAX_PLAN_TEXT_LENGTH}
+          {...form.field('warningSigns')}
+        />
+        <TextField
+          multiline
+          label={t('wellbeing.plan.whatHelps')}
+          placeholder={t('wellbeing.plan.whatHelpsHint')}
+          limit={MAX_PLAN_TEXT_LENGTH}
+          {...form.field('whatHelps')}
+        />
+      </Card>
       <ContactFields form={form} />
       <SubmitButton form={form} label={t('wellbeing.plan.save')} />
       <PrivateNote />

@@ -6,6 +6,7 @@ import Screen from '../components/layout/Screen.jsx';
 import CalendarFeed from '../components/notifications/CalendarFeed.jsx';
 import DevicePermission from '../components/notifications/DevicePermission.jsx';
 import NoticeSwitches from '../components/notifications/NoticeSwitches.jsx';
+import { Skeleton } from '../components/ui/index.js';
 
 const NotificationSettings = () => {
   const { t } = useTranslation();
@@ -14,8 +15,16 @@ const NotificationSettings = () => {
   return (
     <Screen title={t('notifications.settings')} width="form">
       <DevicePermission />
-      <Loaded query={settings}>{saved => <NoticeSwitches saved={saved} />}</Loaded>
-      <Loaded query={feed}>{({ url }) => <CalendarFeed url={url} />}</Loaded>
+      <Loaded query={settings}>
+        {saved => (
+          <>
+            <NoticeSwitches saved={saved} />
+            <Loaded query={feed} skeleton={<Skeleton rows={1} />}>
+              {({ url }) => <CalendarFeed url={url} />}
+            </Loaded>
+          </>
+        )}
+      </Loaded>
     </Screen>
   );
 };

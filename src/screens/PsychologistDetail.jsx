@@ -1,6 +1,7 @@
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePsychologist } from '../api/services/psychologists.js';
+import BookingObstacle from '../components/booking/BookingObstacle.jsx';
 import PsychologistAbout from '../components/booking/PsychologistAbout.jsx';
 import PsychologistIntro from '../components/booking/PsychologistIntro.jsx';
 import TimePicker from '../components/booking/TimePicker.jsx';
@@ -20,7 +21,7 @@ const PsychologistDetail = ({ route: { params }, navigation }) => {
   const confirm = ({ startsAt }) =>
     navigation.navigate('ConfirmBooking', { id: params.id, startsAt });
 
-  const showTimes = narrow && !timesFirst && psychologistQuery.data && (
+  const showTimes = narrow && !timesFirst && (
     <Button
       icon="calendar-outline"
       label={t('booking.detail.seeTimes')}
@@ -29,18 +30,19 @@ const PsychologistDetail = ({ route: { params }, navigation }) => {
   );
 
   return (
-    <Screen width="wide" title={t('booking.detail.title')} scrollRef={scroller} footer={showTimes}>
+    <Screen width="wide" title={t('booking.detail.title')} scrollRef={scroller}>
       <Loaded query={psychologistQuery} skeleton={<Skeleton height={200} />}>
         {psychologist => (
           <Columns
             first={
               <>
-                <PsychologistIntro psychologist={psychologist} />
+                <PsychologistIntro psychologist={psychologist}>{showTimes}</PsychologistIntro>
                 {!timesFirst && <PsychologistAbout psychologist={psychologist} />}
               </>
             }
             second={
               <>
+                <BookingObstacle psychologistId={psychologist.id} />
                 <TimePicker
                   psychologistId={psychologist.id}
                   closedToNewClients={!psychologist.acceptingNewClients}

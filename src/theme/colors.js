@@ -67,7 +67,7 @@ export const DARK = {
 /** Pairs of colour names that are legible together in both themes. */
 export const TONES = {
   info: { ink: 'deep', ground: 'tint' },
-  neutral: { ink: 'secondary', ground: 'muted' },
+  neutral: { ink: 'secondary', ground: 'track' },
   success: { ink: 'success', ground: 'successTint' },
   warning: { ink: 'warning', ground: 'warningTint' },
   danger: { ink: 'danger', ground: 'dangerTint' },

@@ -1,4 +1,4 @@
-import { Platform } from 'react-native';
+import { PixelRatio, Platform } from 'react-native';
 
 // One family per weight: that is how both phones find a bundled font.
 const family = name => Platform.select({ web: `${name}, system-ui, sans-serif`, default: name });
@@ -11,6 +11,10 @@ export const fonts = {
 
 // A phone scales text by itself; a browser follows the reader's chosen size only for rem.
 const scalable = size => Platform.select({ web: `${size / 16}rem`, default: size });
+
+/** A width that grows with the reader's text size, for a box that must fit a whole word. */
+export const textWidth = width =>
+  Platform.select({ web: scalable(width), default: width * PixelRatio.getFontScale() });
 
 const type = (fontFamily, fontSize, lineHeight) => ({
   fontFamily,
@@ -30,6 +34,7 @@ export const typography = {
   smallStrong: type(fonts.semibold, 14, 20),
   label: type(fonts.semibold, 13, 18),
   caption: type(fonts.regular, 12, 16),
-  // Five labels share one bar, which has no room to grow.
+  // A chart's bands and the tab bar have no room to grow.
+  axis: { fontFamily: fonts.regular, fontSize: 12, lineHeight: 15 },
   tab: { fontFamily: fonts.semibold, fontSize: 11, lineHeight: 14 },
 };

@@ -49,7 +49,9 @@ test.each(['visitor', 'newcomer', 'client', 'psychologist', 'reviewer'])(
     for (const path of paths) {
       await act(async () => followLink({ url: `alento://app/${path}` }));
       await hasRendered(screenAt(path));
-      const failures = screen.queryAllByText(/Something went wrong|This didn't load/);
+      const failures = screen.queryAllByText(
+        /Something went wrong|This didn't load|Nothing to show/,
+      );
       expect([path, failures.length, strayText()]).toEqual([path, 0, []]);
     }
   },

@@ -1,8 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useMyApplication } from '../../api/services/applications.js';
-import { space } from '../../theme/index.js';
 import Offer from '../layout/Offer.jsx';
 import { Button } from '../ui/index.js';
 import StandingNote from './StandingNote.jsx';
@@ -28,17 +26,12 @@ const ApplicationStatus = () => {
     );
   }
   return (
-    <StandingNote application={application} standing={application.status}>
-      <Button
-        small
-        label={t(`psychologists.standing.${application.status}.action`)}
-        onPress={open}
-        style={styles.action}
-      />
-    </StandingNote>
+    <StandingNote
+      application={application}
+      standing={application.status}
+      action={{ label: t(`psychologists.standing.${application.status}.action`), onPress: open }}
+    />
   );
 };
-
-const styles = StyleSheet.create({ action: { alignSelf: 'flex-start', marginTop: space.sm } });
 
 export default ApplicationStatus;

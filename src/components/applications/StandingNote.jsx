@@ -17,13 +17,14 @@ export const standingsOf = ({ status, revision, rejectionReason }) =>
     status !== 'rejected' && rejectionReason && 'revisionRejected',
   ].filter(Boolean);
 
-const StandingNote = ({ application, standing, children }) => {
+const StandingNote = ({ application, standing, action }) => {
   const { t } = useTranslation();
   const { reasonField, ...look } = LOOKS[standing];
   const reason = application[reasonField];
   return (
     <Callout
       {...look}
+      action={action}
       title={t(`psychologists.standing.${standing}.title`)}
       message={t(`psychologists.standing.${standing}.message`)}
     >
@@ -32,7 +33,6 @@ const StandingNote = ({ application, standing, children }) => {
           {t('psychologists.application.reasonGiven', { reason })}
         </Text>
       )}
-      {children}
     </Callout>
   );
 };

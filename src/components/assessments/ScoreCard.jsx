@@ -1,7 +1,8 @@
 import { ASSESSMENTS, highestTotal } from '@alento/domain/assessments.js';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { radius, themedStyles } from '../../theme/index.js';
+import { useFormat } from '../../hooks/useFormat.js';
+import { radius, textWidth, themedStyles } from '../../theme/index.js';
 import { Card, Row, Stack, Text } from '../ui/index.js';
 
 const BandScale = ({ bands, current }) => {
@@ -20,9 +21,10 @@ const BandScale = ({ bands, current }) => {
   );
 };
 
-const ScoreCard = ({ result: { definitionId, total, band, riskFlagged } }) => {
+const ScoreCard = ({ result: { definitionId, total, band, riskFlagged, takenAt } }) => {
   const { t } = useTranslation();
   const styles = useStyles();
+  const format = useFormat();
   return (
     <Card gap="lg">
       <Stack gap="sm" align="center">
@@ -37,6 +39,9 @@ const ScoreCard = ({ result: { definitionId, total, band, riskFlagged } }) => {
         <Text variant="title" heading={2} center>
           {t(`wellbeing.bands.${band}`)}
         </Text>
+        <Text variant="small" color="secondary" center>
+          {format.dayOf(takenAt, 'withYear')}
+        </Text>
       </Stack>
       <BandScale bands={ASSESSMENTS[definitionId].bands} current={band} />
       {/* A low total must not reassure someone who has thought of self-harm. */}
@@ -50,8 +55,8 @@ const useStyles = themedStyles(colors => ({
   total: {
     alignItems: 'center',
     justifyContent: 'center',
-    minWidth: 100,
-    minHeight: 100,
+    minWidth: textWidth(100),
+    minHeight: textWidth(100),
     borderRadius: radius.pill,
     borderWidth: 4,
     borderColor: colors.accent,

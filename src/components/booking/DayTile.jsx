@@ -27,7 +27,14 @@ const DayTile = ({ date, summary, filled, selected, ...props }) => {
 };
 
 const useStyles = themedStyles(colors => ({
-  tile: { alignItems: 'center', paddingVertical: space.sm, borderRadius: radius.md },
+  // The border is the gap between days, and still part of the target.
+  tile: {
+    alignItems: 'center',
+    paddingVertical: space.sm,
+    borderRadius: radius.md,
+    borderWidth: 2,
+    borderColor: colors.card,
+  },
   filled: { backgroundColor: colors.tint },
   selected: { backgroundColor: colors.primary },
 }));

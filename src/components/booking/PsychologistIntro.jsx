@@ -14,7 +14,7 @@ const Figure = ({ value, label }) => (
   </Stack>
 );
 
-const PsychologistIntro = ({ psychologist }) => {
+const PsychologistIntro = ({ psychologist, children }) => {
   const { t } = useTranslation();
   const styles = useStyles();
   const format = useFormat();
@@ -40,6 +40,7 @@ const PsychologistIntro = ({ psychologist }) => {
           label={t('booking.detail.byVideo')}
         />
       </Row>
+      {children}
     </Card>
   );
 };

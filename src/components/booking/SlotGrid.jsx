@@ -2,15 +2,20 @@ import { slotsByDate } from '@alento/domain/slots.js';
 import { MINUTE } from '@alento/domain/time.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { capitalize, useFormat } from '../../hooks/useFormat.js';
 import { useNow } from '../../hooks/useNow.js';
+import { space } from '../../theme/index.js';
 import { Button, Grid, Row, Stack, Tag, Text } from '../ui/index.js';
 import DayTile from './DayTile.jsx';
+
+// Seven thumb-sized days, so that weekdays line up, need a window this wide.
+const WHOLE_WEEK_FITS = 375;
 
 const Times = ({ slots, onPick }) => {
   const { time } = useFormat();
   return onPick ? (
-    <Grid columns={3}>
+    <Grid columns={3} atLeast={72}>
       {slots.map(slot => (
         <Button
           key={slot.startsAt}
@@ -36,13 +41,21 @@ const SlotGrid = ({ slots, onPick }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const [chosenDate, setChosenDate] = useState(null);
+  const daysInRow = useWindowDimensions().width >= WHOLE_WEEK_FITS ? 7 : 5;
   const days = slotsByDate(slots, format.timeZone, useNow(MINUTE));
   const openDays = days.filter(day => day.slots.length > 0);
   const chosen = openDays.find(day => day.date === chosenDate) ?? openDays[0];
 
   return (
     <Stack gap="lg">
-      <Grid role="radiogroup" aria-label={t('booking.grid.days')} columns={5} gap="xs">
+      <Grid
+        role="radiogroup"
+        aria-label={t('booking.grid.days')}
+        columns={daysInRow}
+        atLeast={31}
+        gap="none"
+        style={styles.days}
+      >
         {days.map(day => (
           <DayTile
             key={day.date}
@@ -73,5 +86,7 @@ const SlotGrid = ({ slots, onPick }) => {
     </Stack>
   );
 };
+
+const styles = StyleSheet.create({ days: { marginHorizontal: -space.xs } });
 
 export default SlotGrid;

@@ -11,8 +11,8 @@ const COVER_SIZE = 88;
 const ContentCard = ({ item, opens = 'ContentItem', children }) => {
   const navigation = useNavigation();
   return (
-    <Card onPress={() => navigation.navigate(opens, { id: item.id })} style={styles.card}>
-      <Cover item={item} height={COVER_SIZE} style={styles.cover} />
+    <Card grow onPress={() => navigation.navigate(opens, { id: item.id })} style={styles.card}>
+      <Cover topic={item.topics[0]} title={item.title} height={COVER_SIZE} style={styles.cover} />
       <Stack gap="xs" grow>
         <Text variant="strong" lang={item.language}>
           {item.title}
@@ -30,7 +30,7 @@ const ContentCard = ({ item, opens = 'ContentItem', children }) => {
 };
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', padding: space.md },
+  card: { flexDirection: 'row', alignItems: 'center', padding: space.md },
   cover: { width: COVER_SIZE, borderRadius: radius.md },
 });
 

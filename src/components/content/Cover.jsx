@@ -17,15 +17,16 @@ const outlineOf = ({ x, y, width, height, turn, pointed }, unit) => ({
   transform: [{ rotate: `${turn}deg` }],
 });
 
-/** An item's picture, made of plain views. Children lie over its centre. */
-const Cover = ({ item, height, style, children }) => {
-  // The editor previews a draft before it has a topic.
-  const [topic = TOPICS[0]] = item.topics;
+/**
+ * A picture of a `topic`, made of plain views, which the `title` picks. Children lie over its
+ * centre. The editor previews a draft before it has a topic.
+ */
+const Cover = ({ topic = TOPICS[0], title = '', height, style, children }) => {
   const inks = useCoverInks(topic);
   return (
     <View style={[styles.cover, { height, backgroundColor: inks.sky }, style]}>
       <View style={[styles.layer, { width: height, height }]}>
-        {sceneFor(topic, item.title.trim()).map((shape, place) => (
+        {sceneFor(topic, title.trim()).map((shape, place) => (
           <View
             key={place}
             style={[

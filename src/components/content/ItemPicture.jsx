@@ -13,7 +13,7 @@ const ItemPicture = ({ item }) => {
   const [started, setStarted] = useState(false);
   if (started) return <Player uri={serverAddress(item.videoUrl)} autoPlay />;
   return (
-    <Cover item={item} height={184} style={styles.cover}>
+    <Cover topic={item.topics[0]} title={item.title} height={184} style={styles.cover}>
       {item.videoUrl && (
         <Tappable
           aria-label={t('content.video.play')}

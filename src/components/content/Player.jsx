@@ -6,7 +6,7 @@ import { Video } from 'react-native-video';
 import { useOffline } from '../../store/connection.js';
 import { useCurtain } from '../../store/curtain.js';
 import { radius, themedStyles } from '../../theme/index.js';
-import { Button, Callout } from '../ui/index.js';
+import { Callout } from '../ui/index.js';
 
 /** A video with the platform's own controls. `onLoad` is told its `duration`. */
 const Player = ({ uri, autoPlay, onLoad }) => {
@@ -34,15 +34,8 @@ const Player = ({ uri, autoPlay, onLoad }) => {
         tone="neutral"
         icon="videocam-off-outline"
         message={t(offline ? 'content.video.offline' : 'content.video.failed')}
-      >
-        <Button
-          small
-          variant="outline"
-          label={t('common.retry')}
-          onPress={() => setStatus('loading')}
-          style={styles.retry}
-        />
-      </Callout>
+        action={{ label: t('common.retry'), onPress: () => setStatus('loading') }}
+      />
     );
   }
   return (
@@ -71,7 +64,6 @@ const useStyles = themedStyles(colors => ({
     overflow: 'hidden',
     backgroundColor: colors.stage,
   },
-  retry: { alignSelf: 'flex-start' },
 }));
 
 export default Player;

@@ -36,7 +36,7 @@ const Recommended = () => {
             onPress={() => navigation.navigate('ContentItem', { id: item.id })}
             style={styles.tile}
           >
-            <Cover item={item} height={96} />
+            <Cover topic={item.topics[0]} title={item.title} height={96} />
             <Stack gap="sm" justify="space-between" style={styles.words}>
               <Text variant="smallStrong" lang={item.language}>
                 {item.title}

@@ -22,11 +22,13 @@ const CountryChoice = ({ country }) => {
 
   return (
     <Stack gap="sm">
-      <Row gap="sm">
-        <Icon name="location-outline" color="secondary" />
-        <Text aria-live="polite" variant="smallStrong" grow>
-          {optionFor(country).label}
-        </Text>
+      <Row gap="xs" wrap>
+        <Row gap="sm" atLeast={100}>
+          <Icon name="location-outline" color="secondary" />
+          <Text aria-live="polite" variant="smallStrong" grow>
+            {optionFor(country).label}
+          </Text>
+        </Row>
         <Button
           small
           variant="plain"

@@ -26,7 +26,7 @@ const PsychologistCard = ({ psychologist, sought, onPress }) => {
   const unshown = specialties.length - SPECIALTIES_SHOWN;
 
   return (
-    <Card compact onPress={onPress} style={styles.card}>
+    <Card compact grow onPress={onPress} style={styles.card}>
       <Row gap="lg">
         <Avatar portrait size={72} name={displayName} photoUrl={photoUrl} />
         <Stack gap="xs" grow>
@@ -57,7 +57,7 @@ const PsychologistCard = ({ psychologist, sought, onPress }) => {
 };
 
 const useStyles = themedStyles(colors => ({
-  card: { flexGrow: 1, borderTopWidth: 4, borderTopColor: colors.accent },
+  card: { borderTopWidth: 4, borderTopColor: colors.accent },
   specialties: { flexGrow: 1 },
   footer: { paddingTop: space.md, borderTopWidth: 1, borderTopColor: colors.hairline },
 }));

@@ -1,6 +1,6 @@
 import { describeProblem } from '../../api/errors.js';
 import { radius, space, typography, useColors } from '../../theme/index.js';
-import { Stack, Text } from '../ui/index.js';
+import { Row, Stack, Text } from '../ui/index.js';
 
 /** The look that every kind of input shares, as plain objects. */
 export const useInputLook = problem => {
@@ -19,20 +19,25 @@ export const useInputLook = problem => {
   };
 };
 
-/** A label above an input, and its problem or hint below. */
-const Field = ({ label, hint, problem, grow, children }) => (
+/** A label above an input, and its problem or hint below, with a `counter` beside them. */
+const Field = ({ label, hint, problem, counter, grow, children }) => (
   <Stack gap="sm" grow={grow}>
     {label && <Text variant="smallStrong">{label}</Text>}
     {children}
-    {problem && (
-      <Text role="alert" variant="small" color="danger">
-        {describeProblem(problem)}
-      </Text>
-    )}
-    {hint && !problem && (
-      <Text variant="small" color="secondary">
-        {hint}
-      </Text>
+    {(problem || hint || counter) && (
+      <Row align="flex-start" justify="flex-end">
+        {problem && (
+          <Text role="alert" variant="small" color="danger" grow>
+            {describeProblem(problem)}
+          </Text>
+        )}
+        {hint && !problem && (
+          <Text variant="small" color="secondary" grow>
+            {hint}
+          </Text>
+        )}
+        {counter}
+      </Row>
     )}
   </Stack>
 );

@@ -22,8 +22,14 @@ const TextField = ({
   const { t } = useTranslation();
   const { boxStyle, textStyle } = useInputLook(problem);
   const [revealed, setRevealed] = useState(false);
+  const counter = limit && (
+    <Text
+      variant="small"
+      color={value.length > limit ? 'danger' : 'secondary'}
+    >{`${value.length}/${limit}`}</Text>
+  );
   return (
-    <Field label={label} hint={hint} problem={problem} grow={grow}>
+    <Field label={label} hint={hint} problem={problem} counter={counter} grow={grow}>
       <View>
         <TextInput
           aria-label={label}
@@ -59,15 +65,6 @@ const TextField = ({
           />
         )}
       </View>
-      {limit && (
-        <Text
-          variant="caption"
-          color={value.length > limit ? 'danger' : 'secondary'}
-          style={styles.counter}
-        >
-          {`${value.length}/${limit}`}
-        </Text>
-      )}
     </Field>
   );
 };
@@ -76,7 +73,6 @@ const styles = StyleSheet.create({
   multiline: { minHeight: 120, paddingVertical: space.md, textAlignVertical: 'top' },
   secret: { paddingRight: 52 },
   reveal: { position: 'absolute', top: space.xs, right: space.xs },
-  counter: { alignSelf: 'flex-end' },
 });
 
 export default TextField;

@@ -19,7 +19,7 @@ const Concerns = () => {
   return (
     <Card compact>
       <Section title={t('booking.home.concerns')}>
-        <Grid columns={3} gap="xs">
+        <Grid columns={3} atLeast={78} gap="xs">
           {CONCERNS.map(({ specialty, ...disc }) => (
             <Tappable
               key={specialty}

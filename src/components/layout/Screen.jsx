@@ -1,7 +1,8 @@
+import { useContext } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
-import { space, themedStyles } from '../../theme/index.js';
+import { space, TAB_BAR_HEIGHT, themedStyles } from '../../theme/index.js';
+import { columnStyle, UnderTabBar, useBottomClearance } from './column.js';
 import ScreenHeader from './ScreenHeader.jsx';
-import { columnStyle, useBottomClearance } from './column.js';
 
 /**
  * The frame of every screen: a header, a centred column that scrolls, and a pinned `footer`.
@@ -11,6 +12,7 @@ import { columnStyle, useBottomClearance } from './column.js';
 const Screen = ({ width = 'content', scroll = true, scrollRef, footer, children, ...header }) => {
   const styles = useStyles();
   const clearance = useBottomClearance();
+  const underTabBar = useContext(UnderTabBar);
   return (
     <KeyboardAvoidingView role="main" behavior="padding" style={styles.screen}>
       <ScreenHeader width={width} {...header} />
@@ -36,6 +38,9 @@ const Screen = ({ width = 'content', scroll = true, scrollRef, footer, children,
           <View style={[columnStyle(width), styles.footerContent]}>{footer}</View>
         </View>
       )}
+      {underTabBar && !footer && (
+        <View style={[styles.skirt, { height: clearance - TAB_BAR_HEIGHT / 2 }]} />
+      )}
     </KeyboardAvoidingView>
   );
 };
@@ -50,6 +55,8 @@ const useStyles = themedStyles(colors => ({
     backgroundColor: colors.card,
   },
   footerContent: { gap: space.sm },
+  // Hides the slivers of content that would show below the floating tab bar.
+  skirt: { position: 'absolute', right: 0, bottom: 0, left: 0, backgroundColor: colors.page },
 }));
 
 export default Screen;

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useGoBack } from '../../hooks/useRoutes.js';
 import { useTitleFocus } from '../../hooks/useTitleFocus.js';
-import { space, themedStyles } from '../../theme/index.js';
+import { HEADER_HEIGHT, space, themedStyles } from '../../theme/index.js';
 import { IconButton, Row, Stack, Text } from '../ui/index.js';
 import { columnStyle } from './column.js';
 import OfflineStrip from './OfflineStrip.jsx';
@@ -26,23 +26,25 @@ const ScreenHeader = ({ title, overline, leading, actions, onBack, width }) => {
             <IconButton icon="chevron-back" label={t('common.back')} onPress={onBack ?? goBack} />
           )}
           {leading}
-          <Stack gap="none" grow>
-            {overline && (
-              <Text variant="small" color="secondary">
-                {overline}
+          <Row gap="sm" grow wrap>
+            <Stack gap="none" atLeast={96}>
+              {overline && (
+                <Text variant="small" color="secondary">
+                  {overline}
+                </Text>
+              )}
+              <Text
+                ref={useTitleFocus()}
+                tabIndex={-1}
+                variant={outermost ? 'heading' : 'subheading'}
+                heading={1}
+                numberOfLines={2}
+              >
+                {title}
               </Text>
-            )}
-            <Text
-              ref={useTitleFocus()}
-              tabIndex={-1}
-              variant={outermost ? 'heading' : 'subheading'}
-              heading={1}
-              numberOfLines={2}
-            >
-              {title}
-            </Text>
-          </Stack>
-          {actions && <Row gap="sm">{actions}</Row>}
+            </Stack>
+            {actions && <Row gap="sm">{actions}</Row>}
+          </Row>
         </Row>
       </View>
       <OfflineStrip />
@@ -52,7 +54,7 @@ const ScreenHeader = ({ title, overline, leading, actions, onBack, width }) => {
 
 const useStyles = themedStyles(colors => ({
   bar: { borderBottomWidth: 1, borderBottomColor: colors.hairline, backgroundColor: colors.card },
-  row: { minHeight: 68, paddingVertical: space.sm },
+  row: { minHeight: HEADER_HEIGHT, paddingVertical: space.sm },
 }));
 
 export default ScreenHeader;

@@ -6,7 +6,15 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { useCurtain } from '../../store/curtain.js';
 import { dismissToast, useToast } from '../../store/toast.js';
-import { maxWidths, shadows, space, themedStyles, TONES, useColors } from '../../theme/index.js';
+import {
+  HEADER_HEIGHT,
+  maxWidths,
+  shadows,
+  space,
+  themedStyles,
+  TONES,
+  useColors,
+} from '../../theme/index.js';
 import { TONE_ICONS } from '../ui/Callout.jsx';
 import { Button, Icon, IconButton, Row, Text } from '../ui/index.js';
 
@@ -47,12 +55,13 @@ const Message = ({ toast }) => {
   );
 };
 
+/** Sits below the header, so that Back stays within reach. */
 const Toast = () => {
   const styles = useStyles();
   const { toast } = useToast();
   const hidden = useCurtain(curtain => curtain.drawn);
   return (
-    <View role="status" style={[styles.region, { top: useSafeAreaInsets().top + space.sm }]}>
+    <View role="status" style={[styles.region, { top: useSafeAreaInsets().top + HEADER_HEIGHT }]}>
       {toast && !hidden && <Message toast={toast} />}
     </View>
   );
@@ -62,6 +71,7 @@ const useStyles = themedStyles(colors => ({
   region: {
     position: 'absolute',
     left: space.md,
+    marginTop: space.xs,
     right: space.md,
     alignItems: 'center',
     pointerEvents: 'box-none',

@@ -5,6 +5,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { useLock } from '../../store/lock.js';
 import { space } from '../../theme/index.js';
 import CrisisLines from '../crisis/CrisisLines.jsx';
+import HelpLink from '../crisis/HelpLink.jsx';
 import { columnStyle } from '../layout/column.js';
 import { Button, Card, IconButton, Logo, Row, Stack, Text } from '../ui/index.js';
 import BiometricKey from './BiometricKey.jsx';
@@ -52,13 +53,7 @@ const Entrance = ({ onOpenAside }) => {
           label={t(FORGOTTEN.titleKey)}
           onPress={() => onOpenAside(FORGOTTEN)}
         />
-        <Button
-          small
-          variant="danger"
-          icon="help-buoy-outline"
-          label={t(HELP.titleKey)}
-          onPress={() => onOpenAside(HELP)}
-        />
+        <HelpLink onPress={() => onOpenAside(HELP)} />
       </Row>
     </>
   );

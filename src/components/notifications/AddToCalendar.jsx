@@ -1,15 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { useSaveCalendarEntry } from '../../api/services/calendar.js';
-import { Button } from '../ui/index.js';
+import { MenuRow } from '../ui/index.js';
 
 const AddToCalendar = ({ session }) => {
   const { t } = useTranslation();
   const save = useSaveCalendarEntry();
   return (
-    <Button
-      variant="tinted"
+    <MenuRow
       icon="calendar-outline"
       label={t('notifications.addToCalendar')}
+      endIcon="download-outline"
       busy={save.isPending}
       onPress={() => save.mutate(session.id)}
     />

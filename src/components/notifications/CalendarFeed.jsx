@@ -20,8 +20,8 @@ const NoFeed = () => {
         icon="calendar-outline"
         label={t('notifications.feed.make')}
         hint={t('notifications.feed.makeHint')}
-        disabled={make.isPending}
-        onPress={() => make.mutate()}
+        busy={make.isPending}
+        onPress={make.mutate}
       />
     </Menu>
   );

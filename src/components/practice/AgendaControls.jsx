@@ -18,6 +18,7 @@ const AgendaControls = ({ period }) => {
 
   return (
     <Columns
+      gap="md"
       first={
         <Segments
           label={t('practice.agenda.view')}

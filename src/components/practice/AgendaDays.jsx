@@ -2,7 +2,7 @@ import { localDate } from '@alento/domain/time.js';
 import { useTranslation } from 'react-i18next';
 import { capitalize, useFormat, useToday } from '../../hooks/useFormat.js';
 import { useWideWindow } from '../../hooks/useWideWindow.js';
-import { Grid, Placeholder, Section, Tag } from '../ui/index.js';
+import { Placeholder, Section, Tag } from '../ui/index.js';
 import AgendaEntry from './AgendaEntry.jsx';
 import WeekBoard from './WeekBoard.jsx';
 
@@ -38,11 +38,9 @@ const AgendaDays = ({ dates, sessions }) => {
           title={capitalize(format.date(day.date))}
           action={day.date === today && <Tag tone="info" label={t('practice.agenda.today')} />}
         >
-          <Grid columns={wide ? 2 : 1} gap="md">
-            {day.sessions.map(session => (
-              <AgendaEntry key={session.id} session={session} />
-            ))}
-          </Grid>
+          {day.sessions.map(session => (
+            <AgendaEntry key={session.id} session={session} />
+          ))}
         </Section>
       ))}
     </>

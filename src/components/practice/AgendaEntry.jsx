@@ -1,19 +1,37 @@
 import { isUpcoming } from '@alento/domain/policy.js';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useOtherPerson } from '../../hooks/sessions/useOtherPerson.js';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useByClock } from '../../hooks/useNow.js';
-import { useOtherPerson } from '../../hooks/sessions/useOtherPerson.js';
+import { useWideWindow } from '../../hooks/useWideWindow.js';
 import { radius, space, themedStyles } from '../../theme/index.js';
 import JoinButton from '../call/JoinButton.jsx';
 import CancelButton from '../sessions/CancelButton.jsx';
-import DetailsLink from '../sessions/DetailsLink.jsx';
 import SessionStatus from '../sessions/SessionStatus.jsx';
-import { Card, Row, Stack, Text } from '../ui/index.js';
+import { Card, IconButton, Row, Stack, Text } from '../ui/index.js';
 
 const AgendaEntry = ({ session }) => {
   const styles = useStyles();
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const wide = useWideWindow();
   const { time } = useFormat();
   const { name } = useOtherPerson(session);
   const upcoming = useByClock(now => isUpcoming(session, now));
+
+  const note = session.clientNote && (
+    <Text variant="small" numberOfLines={4} style={styles.note}>
+      {session.clientNote}
+    </Text>
+  );
+  const actions = upcoming && (
+    <Row gap="sm" wrap>
+      <JoinButton small grow session={session} />
+      <CancelButton session={session} />
+    </Row>
+  );
+
   return (
     <Card compact>
       <Row>
@@ -25,33 +43,32 @@ const AgendaEntry = ({ session }) => {
             {time(session.endsAt)}
           </Text>
         </Stack>
-        <Stack gap="xs" align="flex-start" grow>
-          <Text variant="strong">{name}</Text>
-          <SessionStatus session={session} />
-        </Stack>
-        <DetailsLink id={session.id} />
-      </Row>
-      {session.clientNote && (
-        <Text variant="small" numberOfLines={4} style={styles.note}>
-          {session.clientNote}
-        </Text>
-      )}
-      {upcoming && (
-        <Row gap="sm" align="flex-start">
-          <Stack grow>
-            <JoinButton small session={session} />
-          </Stack>
-          <Row grow>
-            <CancelButton session={session} />
+        <Stack gap="sm" grow>
+          <Row gap="sm" wrap>
+            <Text variant="strong">{name}</Text>
+            <SessionStatus session={session} />
           </Row>
-        </Row>
-      )}
+          {wide && note}
+        </Stack>
+        {wide && actions}
+        <IconButton
+          plain
+          icon="chevron-forward"
+          color="secondary"
+          label={t('booking.details.open')}
+          onPress={() => navigation.navigate('SessionDetails', { id: session.id })}
+          style={styles.details}
+        />
+      </Row>
+      {!wide && note}
+      {!wide && actions}
     </Card>
   );
 };
 
 const useStyles = themedStyles(colors => ({
   times: { minWidth: 68, padding: space.sm, borderRadius: radius.md, backgroundColor: colors.tint },
+  details: { marginHorizontal: -space.md },
   note: { paddingLeft: space.md, borderLeftWidth: 3, borderLeftColor: colors.accent },
 }));
 

@@ -2,16 +2,18 @@ import { availabilityChangeSchema } from '@alento/domain/schemas/availability.js
 import { fitsHours } from '@alento/domain/series.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useSaveAvailability } from '../../api/services/availability.js';
 import { useOpenSeries } from '../../api/services/series.js';
 import { useForm } from '../../hooks/useForm.js';
+import { useWideWindow } from '../../hooks/useWideWindow.js';
 import { showToast } from '../../store/toast.js';
 import SubmitButton from '../forms/SubmitButton.jsx';
 import Columns from '../layout/Columns.jsx';
 import ConfirmSheet from '../layout/ConfirmSheet.jsx';
 import Screen from '../layout/Screen.jsx';
 import SeriesAtRisk from '../series/SeriesAtRisk.jsx';
-import { Button, Callout } from '../ui/index.js';
+import { Callout } from '../ui/index.js';
 import ConflictsSheet from './ConflictsSheet.jsx';
 import SessionSettings from './SessionSettings.jsx';
 import SlotPreview from './SlotPreview.jsx';
@@ -26,6 +28,7 @@ const withDraft = (availability, draft) => ({
 
 const AvailabilityEditor = ({ availability }) => {
   const { t } = useTranslation();
+  const wide = useWideWindow();
   const saving = useSaveAvailability();
   const { data: openSeries = [] } = useOpenSeries();
   const [sheet, setSheet] = useState(null);
@@ -53,17 +56,23 @@ const AvailabilityEditor = ({ availability }) => {
     <Screen
       width="wide"
       title={t('common.tabs.Availability')}
-      footer={form.dirty && <SubmitButton form={form} label={t('practice.save')} onPress={save} />}
+      footer={
+        form.dirty && (
+          <SubmitButton
+            form={form}
+            label={t('practice.save')}
+            onPress={save}
+            style={wide && styles.atTheEnd}
+          />
+        )
+      }
     >
       {conflicts.length > 0 && (
-        <Callout tone="warning" title={t('practice.conflicts.title', { count: conflicts.length })}>
-          <Button
-            small
-            variant="tinted"
-            label={t('practice.conflicts.review')}
-            onPress={() => setSheet('conflicts')}
-          />
-        </Callout>
+        <Callout
+          tone="warning"
+          title={t('practice.conflicts.title', { count: conflicts.length })}
+          action={{ label: t('practice.conflicts.review'), onPress: () => setSheet('conflicts') }}
+        />
       )}
       <Columns
         first={<WeeklyHours form={form} />}
@@ -93,5 +102,7 @@ const AvailabilityEditor = ({ availability }) => {
     </Screen>
   );
 };
+
+const styles = StyleSheet.create({ atTheEnd: { alignSelf: 'flex-end' } });
 
 export default AvailabilityEditor;

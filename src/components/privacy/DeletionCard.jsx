@@ -23,7 +23,7 @@ const DeletionCard = ({ request, onComplete }) => {
   const format = useFormat();
   const { displayName, email, role, requestedAt, dueAt } = request;
   return (
-    <Card compact role="group" aria-label={displayName}>
+    <Card compact grow role="group" aria-label={displayName}>
       <Row>
         <Avatar name={displayName} size={44} />
         <Stack gap="none" grow>

@@ -1,28 +1,19 @@
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
 import { useExport } from '../../api/services/privacy.js';
 import { useUser } from '../../store/account.js';
-import { useColors } from '../../theme/index.js';
-import { Icon, Menu, MenuRow, Stack, Text } from '../ui/index.js';
+import { Menu, MenuRow, Stack, Text } from '../ui/index.js';
 
 const ExportRow = ({ kind, icon }) => {
   const { t } = useTranslation();
-  const colors = useColors();
   const { mutate, isPending } = useExport(kind);
   return (
     <MenuRow
       icon={icon}
       label={t(`privacy.export.${kind}.label`)}
       hint={t(`privacy.export.${kind}.hint`)}
-      aria-busy={isPending}
-      end={
-        isPending ? (
-          <ActivityIndicator aria-hidden color={colors.link} />
-        ) : (
-          <Icon name="download-outline" color="link" />
-        )
-      }
-      onPress={() => !isPending && mutate()}
+      endIcon="download-outline"
+      busy={isPending}
+      onPress={mutate}
     />
   );
 };

@@ -64,7 +64,7 @@ const ScoreChart = ({ definitionId, results }) => {
       <View aria-hidden style={styles.scale}>
         {bands.map(band => (
           <View key={band.label} style={[styles.band, { height: heightOf(band) }]}>
-            <Text variant="caption" color="secondary" allowFontScaling={false}>
+            <Text variant="axis" color="secondary" allowFontScaling={false}>
               {t(`wellbeing.bands.${band.label}`)}
             </Text>
           </View>

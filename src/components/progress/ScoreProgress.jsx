@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useResults } from '../../api/services/assessments.js';
 import Loaded from '../layout/Loaded.jsx';
-import { Button, Section, Skeleton } from '../ui/index.js';
+import { Button, Callout, Section, Skeleton } from '../ui/index.js';
 import ScoreHistory from './ScoreHistory.jsx';
 
 const ScoreProgress = () => {
@@ -19,14 +19,18 @@ const ScoreProgress = () => {
     />
   );
   return (
-    <Section
-      title={t('wellbeing.results.history')}
-      hint={results.data?.length === 0 && t('wellbeing.results.emptyHint')}
-      action={results.data?.length > 0 && seeAll}
-    >
+    <Section title={t('wellbeing.results.history')} action={results.data?.length > 0 && seeAll}>
       <Loaded query={results} skeleton={<Skeleton rows={1} />}>
         {history =>
-          ASSESSMENT_IDS.map(id => <ScoreHistory key={id} definitionId={id} history={history} />)
+          history.length === 0 ? (
+            <Callout
+              tone="neutral"
+              icon="clipboard-outline"
+              message={t('wellbeing.results.emptyHint')}
+            />
+          ) : (
+            ASSESSMENT_IDS.map(id => <ScoreHistory key={id} definitionId={id} history={history} />)
+          )
         }
       </Loaded>
     </Section>

@@ -24,7 +24,7 @@ const CancelButton = ({ session, disabled }) => {
       <Button
         small
         grow
-        variant="danger"
+        variant="outline"
         label={t('booking.cancel.open')}
         disabled={disabled}
         onPress={() => setAsking(true)}

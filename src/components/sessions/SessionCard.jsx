@@ -12,10 +12,10 @@ const SessionCard = ({ session }) => {
   const upcoming = useByClock(now => isUpcoming(session, now));
   const locked = useByClock(now => isPastChangeDeadline(session, now));
   return (
-    <Card compact gap="sm">
+    <Card compact gap="sm" grow>
       <SessionHeading session={session} />
-      <Row>
-        <Row gap="sm" grow wrap>
+      <Row gap="xs" wrap>
+        <Row gap="sm" atLeast={96} wrap>
           <SessionStatus session={session} />
           {session.rescheduledToId && (
             <Tag icon="swap-horizontal" label={t('booking.status.moved')} />

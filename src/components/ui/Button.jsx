@@ -11,6 +11,7 @@ const INKS = {
   plain: 'link',
   danger: 'danger',
   destructive: 'onPrimary',
+  resting: 'secondary',
 };
 
 const Button = ({
@@ -26,7 +27,8 @@ const Button = ({
 }) => {
   const styles = useStyles();
   const colors = useColors();
-  const ink = INKS[variant];
+  const look = variant === 'primary' && props.disabled ? 'resting' : variant;
+  const ink = INKS[look];
   return (
     <Tappable
       aria-busy={busy}
@@ -35,7 +37,7 @@ const Button = ({
       style={[
         styles.button,
         small ? styles.small : styles.regular,
-        styles[variant],
+        styles[look],
         grow && styles.grow,
         style,
       ]}
@@ -69,6 +71,13 @@ const useStyles = themedStyles(colors => ({
   plain: { paddingHorizontal: space.sm },
   danger: { borderWidth: 1.5, borderColor: colors.danger },
   destructive: { backgroundColor: colors.danger },
+  // Join is off for days on end, so it stays legible instead of fading.
+  resting: {
+    opacity: 1,
+    borderWidth: 1,
+    borderColor: colors.hairline,
+    backgroundColor: colors.track,
+  },
 }));
 
 export default Button;

@@ -1,6 +1,6 @@
-import { StyleSheet } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement.js';
-import { radius, space, TONES, useColors } from '../../theme/index.js';
+import { radius, space, themedStyles, TONES, useColors } from '../../theme/index.js';
+import Button from './Button.jsx';
 import Icon from './Icon.jsx';
 import Row from './Row.jsx';
 import Stack from './Stack.jsx';
@@ -14,9 +14,10 @@ export const TONE_ICONS = {
   danger: 'alert-circle',
 };
 
-/** A tinted note. One in the 'danger' tone is announced. */
-const Callout = ({ tone = 'info', icon = TONE_ICONS[tone], title, message, children }) => {
+/** A tinted note. One in the 'danger' tone is announced. `action` is a Button's props. */
+const Callout = ({ tone = 'info', icon = TONE_ICONS[tone], title, message, action, children }) => {
   const { ink, ground } = TONES[tone];
+  const styles = useStyles();
   const urgent = tone === 'danger';
   useAnnouncement(urgent && message);
   return (
@@ -34,11 +35,15 @@ const Callout = ({ tone = 'info', icon = TONE_ICONS[tone], title, message, child
         )}
         {message && <Text variant="small">{message}</Text>}
         {children}
+        {action && <Button small variant="outline" style={styles.action} {...action} />}
       </Stack>
     </Row>
   );
 };
 
-const styles = StyleSheet.create({ callout: { padding: space.lg, borderRadius: radius.md } });
+const useStyles = themedStyles(colors => ({
+  callout: { padding: space.lg, borderRadius: radius.md },
+  action: { alignSelf: 'flex-start', marginTop: space.xs, backgroundColor: colors.card },
+}));
 
 export default Callout;

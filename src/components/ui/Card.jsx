@@ -3,7 +3,7 @@ import { radius, shadows, space, themedStyles } from '../../theme/index.js';
 import Tappable from './Tappable.jsx';
 
 /** With `onPress` the whole card is one button, and must hold no other. */
-const Card = ({ tinted, compact, gap = 'md', style, ...props }) => {
+const Card = ({ tinted, compact, grow, gap = 'md', style, ...props }) => {
   const styles = useStyles();
   const Surface = props.onPress ? Tappable : View;
   return (
@@ -12,6 +12,7 @@ const Card = ({ tinted, compact, gap = 'md', style, ...props }) => {
         styles.card,
         tinted && styles.tinted,
         compact && styles.compact,
+        grow && styles.grow,
         { gap: space[gap] },
         style,
       ]}
@@ -31,6 +32,7 @@ const useStyles = themedStyles(colors => ({
   },
   tinted: { borderRadius: radius.xl, borderColor: colors.accent, backgroundColor: colors.tint },
   compact: { padding: space.lg },
+  grow: { flexGrow: 1 },
 }));
 
 export default Card;

@@ -1,28 +1,47 @@
-import { StyleSheet } from 'react-native';
-import { radius, space } from '../../theme/index.js';
+import { ActivityIndicator } from 'react-native';
+import { radius, space, themedStyles, useColors } from '../../theme/index.js';
 import Icon from './Icon.jsx';
 import IconDisc from './IconDisc.jsx';
 import Stack from './Stack.jsx';
 import Tappable from './Tappable.jsx';
 import Text from './Text.jsx';
 
-/** `end` replaces the chevron. */
-const MenuRow = ({ icon, label, hint, danger, end, ...props }) => (
-  <Tappable style={styles.row} {...props}>
-    {icon && <IconDisc icon={icon} size={36} tone={danger ? 'danger' : 'info'} square />}
-    <Stack gap="none" grow>
-      <Text color={danger ? 'danger' : 'text'}>{label}</Text>
-      {hint && (
-        <Text variant="small" color="secondary">
-          {hint}
-        </Text>
-      )}
-    </Stack>
-    {end ?? <Icon name="chevron-forward" size={18} color="secondary" />}
-  </Tappable>
-);
+/** `end` takes the place of the icon at the row's end. */
+const MenuRow = ({
+  icon,
+  label,
+  hint,
+  danger,
+  busy,
+  endIcon = 'chevron-forward',
+  end,
+  onPress,
+  ...props
+}) => {
+  const styles = useStyles();
+  const colors = useColors();
+  const mark = busy ? (
+    <ActivityIndicator aria-hidden color={colors.link} />
+  ) : (
+    <Icon name={endIcon} size={18} color="secondary" />
+  );
+  return (
+    <Tappable aria-busy={busy} onPress={() => !busy && onPress()} style={styles.row} {...props}>
+      {icon && <IconDisc icon={icon} size={36} tone={danger ? 'danger' : 'info'} square />}
+      <Stack gap="none" grow>
+        <Text color={danger ? 'danger' : 'text'}>{label}</Text>
+        {hint && (
+          <Text variant="small" color="secondary">
+            {hint}
+          </Text>
+        )}
+      </Stack>
+      {end ?? mark}
+    </Tappable>
+  );
+};
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(colors => ({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -30,7 +49,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     paddingVertical: space.md,
     borderRadius: radius.lg,
+    backgroundColor: colors.card,
   },
-});
+}));
 
 export default MenuRow;

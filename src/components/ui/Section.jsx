@@ -4,8 +4,8 @@ import Text from './Text.jsx';
 
 const Section = ({ title, hint, action, children, ...props }) => (
   <Stack {...props}>
-    <Row>
-      <Stack gap="xs" grow>
+    <Row gap="xs" wrap>
+      <Stack gap="xs" atLeast={124}>
         <Text variant="subheading" heading={2}>
           {title}
         </Text>

@@ -16,7 +16,11 @@ const Segments = ({ label, options, value, onChange }) => {
             role="tab"
             aria-selected={active}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, active && styles.active]}
+            style={[
+              styles.segment,
+              { minWidth: `${90 / options.length}%` },
+              active && styles.active,
+            ]}
           >
             <Text variant="smallStrong" color={active ? 'onPrimary' : 'secondary'} center>
               {option.label}

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -18,11 +19,12 @@ const Sheet = ({ title, onClose, pinned, footer, children }) => {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const wide = useWideWindow();
-  // A modal is drawn above everything else, the lock included.
-  const hidden = useCurtain(curtain => curtain.drawn);
+  // A modal is drawn above everything else: the lock, and the screen that a browser's Back opens.
+  const locked = useCurtain(curtain => curtain.drawn);
+  const visible = useIsFocused() && !locked;
   return (
     <Modal
-      visible={!hidden}
+      visible={visible}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

@@ -8,10 +8,10 @@ const Tappable = ({ role = 'button', disabled, style, ...props }) => (
     disabled={disabled}
     style={({ pressed, hovered }) => [
       styles.target,
+      disabled && styles.disabled,
       style,
       hovered && styles.hovered,
       pressed && styles.pressed,
-      disabled && styles.disabled,
     ]}
     {...props}
   />

@@ -1,6 +1,6 @@
 import { MOOD_SCORES } from '@alento/domain/mood.js';
 import { useTranslation } from 'react-i18next';
-import { radius, space, themedStyles } from '../../theme/index.js';
+import { radius, space, textWidth, themedStyles } from '../../theme/index.js';
 import { Row, Tappable, Text } from '../ui/index.js';
 import MoodFace from './MoodFace.jsx';
 
@@ -8,7 +8,15 @@ const FacePicker = ({ label, value, onChange }) => {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <Row role="radiogroup" aria-label={label} gap="none" align="stretch" style={styles.faces}>
+    <Row
+      role="radiogroup"
+      aria-label={label}
+      gap="none"
+      align="stretch"
+      justify="center"
+      wrap
+      style={styles.faces}
+    >
       {MOOD_SCORES.map(score => {
         const chosen = score === value;
         const name = t(`wellbeing.scores.${score}`);
@@ -35,7 +43,8 @@ const FacePicker = ({ label, value, onChange }) => {
 const useStyles = themedStyles(colors => ({
   faces: { marginHorizontal: -space.sm },
   face: {
-    flex: 1,
+    width: '20%',
+    minWidth: textWidth(48),
     alignItems: 'center',
     gap: space.xs,
     paddingVertical: space.sm,

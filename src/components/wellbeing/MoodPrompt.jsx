@@ -28,7 +28,7 @@ const MoodPrompt = () => {
 
   if (!mood.ready || (entry && !answeredHere)) return null;
   return (
-    <Card>
+    <Card compact>
       <Stack gap="xs">
         <Text variant="subheading" heading={2}>
           {t('wellbeing.mood.askToday')}
