@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
+import { useLanguageName } from '../../hooks/psychologists/useLanguageName.js';
 import { Card, Fact, Row, Section, Tag, Text } from '../ui/index.js';
 
 const PsychologistAbout = ({ psychologist, title, children }) => {
   const { t } = useTranslation();
+  const languageName = useLanguageName();
   const { bio, specialties, approach, languages } = psychologist;
   return (
     <Card compact gap="lg">
@@ -23,7 +25,7 @@ const PsychologistAbout = ({ psychologist, title, children }) => {
       <Fact
         icon="chatbubbles-outline"
         label={t('booking.detail.languages')}
-        value={languages.map(language => t(`common.languages.${language}`)).join(', ')}
+        value={languages.map(languageName).join(', ')}
       />
       {children}
     </Card>

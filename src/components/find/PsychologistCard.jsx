@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useLanguageName } from '../../hooks/psychologists/useLanguageName.js';
 import { capitalize, useFormat } from '../../hooks/useFormat.js';
 import { space, themedStyles } from '../../theme/index.js';
 import { Avatar, Card, Row, Stack, Tag, Text } from '../ui/index.js';
@@ -19,6 +20,7 @@ const PsychologistCard = ({ psychologist, sought, onPress }) => {
   const { t } = useTranslation();
   const styles = useStyles();
   const format = useFormat();
+  const languageName = useLanguageName();
   const { displayName, photoUrl, approach, languages, sessionMinutes } = psychologist;
   const specialties = [...psychologist.specialties].sort(
     (a, b) => sought.includes(b) - sought.includes(a),
@@ -35,7 +37,7 @@ const PsychologistCard = ({ psychologist, sought, onPress }) => {
             {t(`common.approaches.${approach}`)}
           </Text>
           <Text variant="small" color="secondary">
-            {languages.map(language => t(`common.languages.${language}`)).join(' · ')}
+            {languages.map(languageName).join(' · ')}
           </Text>
         </Stack>
       </Row>

@@ -1,4 +1,4 @@
-import { fitsHours, inNewZone } from '@alento/domain/series.js';
+import { afterZoneChange } from '@alento/domain/series.js';
 import { useTranslation } from 'react-i18next';
 import { useAvailability } from '../../api/services/availability.js';
 import { useOpenSeries } from '../../api/services/series.js';
@@ -15,9 +15,7 @@ const ZoneChangeWarning = ({ timeZone }) => {
   return (
     <>
       <Callout message={t('practice.zoneChange')} />
-      <SeriesAtRisk
-        series={open.filter(series => hours && !fitsHours(inNewZone(series, timeZone), hours))}
-      />
+      <SeriesAtRisk series={hours ? afterZoneChange(open, hours, timeZone).lost : []} />
     </>
   );
 };
