@@ -45,6 +45,7 @@ export default defineConfig({
     outDir: path('../dist/web'),
     emptyOutDir: true,
     assetsInlineLimit: 0,
+    modulePreload: { polyfill: false },
     chunkSizeWarningLimit: 2000,
     rolldownOptions: {
       // react-native-progress ships JSX in .js files.

@@ -1,5 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { createMemoryRoom } from '../../dev/standIns/memoryRoom.js';
+import { queryClient } from '../../src/api/queryClient.js';
 import { learnServerTime } from '../../src/store/clock.js';
 import { useCurtain } from '../../src/store/curtain.js';
 import { joinAsFakePeer } from './support/call/fakePeer.js';
@@ -13,7 +14,7 @@ const at = time => `2027-02-01T${time}:00.000Z`;
 
 const setTime = async time => {
   await server.moveClock(at(time));
-  await act(async () => learnServerTime(at(time)));
+  await act(async () => learnServerTime(at(time), Date.now()));
 };
 
 /** A client on Home, with a session from 09:00 to 09:50. */
@@ -53,6 +54,17 @@ test('Join turns on by itself, and the room tells the time until it closes', asy
   await setTime('10:05');
   await sees('This session has ended');
   expect(media.liveKinds()).toEqual([]);
+});
+
+test('a call goes on when the screen beneath it crashes', async () => {
+  const { media } = await openHome();
+  await enterRoom();
+  const crash = jest.spyOn(console, 'error').mockImplementation(() => {});
+  queryClient.setQueriesData({ queryKey: ['content', 'highlights'] }, { items: [null] });
+  await screen.findByText('Something went wrong', { includeHiddenElements: true });
+  crash.mockRestore();
+  expect(media.running).toContain('call mode');
+  expect(media.liveKinds()).toEqual(['audio', 'video']);
 });
 
 test('on a phone a call holds the screen and the microphone, through drops, until Leave', async () => {

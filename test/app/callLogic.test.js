@@ -34,6 +34,15 @@ describe('devices', () => {
     expect(media.liveKinds()).toEqual([]);
   });
 
+  test('an opening that throws does not stop the next', async () => {
+    const media = createFakeMedia();
+    jest.spyOn(media, 'listSources').mockRejectedValueOnce(new Error('No list of devices'));
+    const devices = createDevices(media);
+    await expect(devices.turnOn('audio')).rejects.toThrow();
+    await devices.turnOn('video');
+    expect(media.liveKinds()).toEqual(['audio', 'video']);
+  });
+
   test('quick taps on the camera button leave one camera open', async () => {
     const media = createFakeMedia();
     const devices = createDevices(media);

@@ -15,7 +15,7 @@ const JoinButton = ({ session, ...button }) => {
   return (
     <Button
       icon="videocam"
-      label={t('call.join')}
+      label={t('booking.sessions.join')}
       disabled={!open}
       onPress={() =>
         offline

@@ -1,8 +1,7 @@
 import booking from './booking.json';
-import call from './call.json';
 import common from './common.json';
 import content from './content.json';
 import notifications from './notifications.json';
 import wellbeing from './wellbeing.json';
 
-export default { booking, call, common, content, notifications, wellbeing };
+export default { booking, common, content, notifications, wellbeing };
