@@ -18,15 +18,17 @@ import { useOpenTab } from '../hooks/useRoutes.js';
 import { showToast } from '../store/toast.js';
 
 const Unmovable = ({ session }) => (
-  <Card compact>
-    <SessionHeading session={session} />
+  <>
+    <Card compact>
+      <SessionHeading session={session} />
+    </Card>
     {session.status === 'booked' ? (
       <ChangePolicy session={session} />
     ) : (
       <SessionOutcome session={session} />
     )}
     <DetailsLink id={session.id} variant="tinted" />
-  </Card>
+  </>
 );
 
 const Reschedule = ({ route: { params } }) => {

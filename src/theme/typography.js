@@ -36,5 +36,5 @@ export const typography = {
   caption: type(fonts.regular, 12, 16),
   // A chart's bands and the tab bar have no room to grow.
   axis: { fontFamily: fonts.regular, fontSize: 12, lineHeight: 15 },
-  tab: { fontFamily: fonts.semibold, fontSize: 11, lineHeight: 14 },
+  tab: { fontFamily: fonts.semibold, fontSize: 11, lineHeight: 14, letterSpacing: -0.3 },
 };

@@ -38,8 +38,8 @@ const FileField = ({ label, hint, problem, icon, pick, saved, value, onChange })
             <Icon name={icon} size={26} color="deep" />
           )}
         </View>
-        <Stack gap="none" grow>
-          {file && <Text numberOfLines={2}>{file.name}</Text>}
+        <Stack gap="none" atLeast={84}>
+          {file && <Text numberOfLines={3}>{file.name}</Text>}
           <Text variant="smallStrong" color="link">
             {action}
           </Text>
@@ -51,7 +51,13 @@ const FileField = ({ label, hint, problem, icon, pick, saved, value, onChange })
 };
 
 const useStyles = themedStyles(colors => ({
-  box: { flexDirection: 'row', alignItems: 'center', gap: space.lg, paddingVertical: space.md },
+  box: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: space.md,
+    paddingVertical: space.md,
+  },
   vacant: { borderStyle: 'dashed' },
   preview: {
     alignItems: 'center',

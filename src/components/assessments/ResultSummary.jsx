@@ -12,13 +12,13 @@ const ResultSummary = ({ result: { definitionId, total, band, takenAt } }) => {
   const format = useFormat();
   const topic = t(`common.specialties.${ASSESSMENTS[definitionId].topic}`);
   return (
-    <Row>
+    <Row wrap>
       <View style={styles.total}>
         <Text variant="heading" color="deep">
           {total}
         </Text>
       </View>
-      <Stack gap="none" grow>
+      <Stack gap="none" atLeast={88}>
         <Text variant="strong">{`${topic} · ${t(`wellbeing.bands.${band}`)}`}</Text>
         <Text variant="small" color="secondary">
           {format.dayOf(takenAt, 'withYear')}

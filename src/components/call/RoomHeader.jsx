@@ -16,7 +16,15 @@ const RoomHeader = ({ ticket: { startsAt, endsAt } }) => {
   return (
     <Row gap="sm" style={styles.header}>
       <Icon name="lock-closed" size={14} color="secondary" />
-      <Text ref={useTitleFocus()} tabIndex={-1} variant="label" color="secondary" heading={1} grow>
+      <Text
+        ref={useTitleFocus()}
+        tabIndex={-1}
+        variant="label"
+        color="secondary"
+        heading={1}
+        numberOfLines={1}
+        grow
+      >
         {t('call.privateRoom')}
       </Text>
       <Text role="timer" variant="smallStrong" color="onStage" style={styles.timer}>

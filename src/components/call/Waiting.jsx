@@ -49,7 +49,15 @@ const Waiting = ({ situation, peer, compact }) => {
 
 const useStyles = themedStyles(colors => ({
   cover: { padding: space.xl, backgroundColor: colors.stageCard },
-  portrait: { alignItems: 'center', justifyContent: 'center', width: 148, height: 148 },
+  // With large text it is the portrait that gives way.
+  portrait: {
+    flexShrink: 1000,
+    overflow: 'hidden',
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: 148,
+    height: 148,
+  },
   halo: { borderRadius: radius.pill, backgroundColor: colors.accent, opacity: 0.2 },
   hint: { maxWidth: 320 },
 }));

@@ -13,7 +13,7 @@ const ContentCard = ({ item, opens = 'ContentItem', children }) => {
   return (
     <Card grow onPress={() => navigation.navigate(opens, { id: item.id })} style={styles.card}>
       <Cover topic={item.topics[0]} title={item.title} height={COVER_SIZE} style={styles.cover} />
-      <Stack gap="xs" grow>
+      <Stack gap="xs" atLeast={132}>
         <Text variant="strong" lang={item.language}>
           {item.title}
         </Text>
@@ -30,7 +30,7 @@ const ContentCard = ({ item, opens = 'ContentItem', children }) => {
 };
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', padding: space.md },
+  card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', padding: space.md },
   cover: { width: COVER_SIZE, borderRadius: radius.md },
 });
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useHighlights } from '../../api/services/content.js';
 import { useRecentConcerns } from '../../hooks/wellbeing/useRecentConcerns.js';
-import { space } from '../../theme/index.js';
+import { space, textWidth } from '../../theme/index.js';
 import { Button, Card, Row, Section, Stack, Text } from '../ui/index.js';
 import Cover from './Cover.jsx';
 import ItemFacts from './ItemFacts.jsx';
@@ -32,6 +32,7 @@ const Recommended = () => {
         {items.map(item => (
           <Card
             key={item.id}
+            grow
             gap="none"
             onPress={() => navigation.navigate('ContentItem', { id: item.id })}
             style={styles.tile}
@@ -51,7 +52,7 @@ const Recommended = () => {
 };
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, flexBasis: 132, padding: 0, overflow: 'hidden' },
+  tile: { flexShrink: 1, flexBasis: textWidth(140), padding: 0, overflow: 'hidden' },
   words: { flexGrow: 1, padding: space.md },
 });
 

@@ -29,7 +29,7 @@ const EditorFields = ({ editor: { form, item } }) => {
         limit={MAX_SUMMARY}
         multiline
         editable={editable}
-        style={styles.summary}
+
         {...form.field('summary')}
       />
       {isVideo && <VideoField videoUrl={item?.videoUrl} {...form.field('video')} />}
@@ -58,7 +58,7 @@ const EditorFields = ({ editor: { form, item } }) => {
 
 const styles = StyleSheet.create({
   frozen: { pointerEvents: 'none' },
-  summary: { minHeight: 88 },
+
   body: { height: 360 },
 });
 

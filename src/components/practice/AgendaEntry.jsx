@@ -34,7 +34,7 @@ const AgendaEntry = ({ session }) => {
 
   return (
     <Card compact>
-      <Row>
+      <Row wrap>
         <Stack gap="none" align="center" style={styles.times}>
           <Text variant="strong" color="deep">
             {time(session.startsAt)}
@@ -43,7 +43,7 @@ const AgendaEntry = ({ session }) => {
             {time(session.endsAt)}
           </Text>
         </Stack>
-        <Stack gap="sm" grow>
+        <Stack gap="sm" atLeast={104}>
           <Row gap="sm" wrap>
             <Text variant="strong">{name}</Text>
             <SessionStatus session={session} />

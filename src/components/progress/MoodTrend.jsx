@@ -26,17 +26,17 @@ const MoodTrend = ({ first, last, entries }) => {
   return (
     <Card gap="lg">
       <Stack gap="xs">
-        <Row gap="xs">
-          <Text variant="strong" heading={3} grow>
+        <Row gap="xs" justify="space-between" wrap>
+          <Text variant="strong" heading={3}>
             {t('wellbeing.progress.mood')}
           </Text>
           {sessionDays.size > 0 && (
-            <>
+            <Row gap="xs">
               <Icon name="triangle" size={11} color="lavender" />
               <Text variant="caption" color="secondary">
                 {t('wellbeing.progress.sessionDay')}
               </Text>
-            </>
+            </Row>
           )}
         </Row>
         <Text variant="small" color="secondary">

@@ -59,10 +59,12 @@ const SelectedDay = ({ first, last, entries, sessionDays, selected, onSelect }) 
           }
         />
       ) : (
-        <Row>
-          <Text variant="small" color="secondary" grow>
-            {t('wellbeing.progress.noEntry')}
-          </Text>
+        <Row wrap>
+          <Stack atLeast={96}>
+            <Text variant="small" color="secondary">
+              {t('wellbeing.progress.noEntry')}
+            </Text>
+          </Stack>
           <Button
             small
             variant="tinted"

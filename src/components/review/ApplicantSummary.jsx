@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/useFormat.js';
 import { Avatar, Callout, Card, Fact, Row, Stack, Text } from '../ui/index.js';
-import StatusTags from './StatusTags.jsx';
+import ApplicationTags from './ApplicationTags.jsx';
 
 const REASONS = ['suspensionReason', 'rejectionReason'];
 
@@ -20,7 +20,7 @@ const ApplicantSummary = ({ application }) => {
           <Text variant="subheading" heading={2} selectable>
             {displayName}
           </Text>
-          <StatusTags status={status} hasRevision={Boolean(revision)} />
+          <ApplicationTags status={status} hasRevision={Boolean(revision)} />
           <Text variant="small" color="secondary">
             {t('psychologists.review.sentOn', { date: format.dayOf(submittedAt, 'withYear') })}
           </Text>

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/useFormat.js';
 import { useWideWindow } from '../../hooks/useWideWindow.js';
 import { Avatar, Card, Icon, Row, Stack, Text } from '../ui/index.js';
-import StatusTags from './StatusTags.jsx';
+import ApplicationTags from './ApplicationTags.jsx';
 
 /** In a wide window its details line up in columns, like a table's row. */
 const QueuedApplication = ({ application, onPress }) => {
@@ -27,7 +27,7 @@ const QueuedApplication = ({ application, onPress }) => {
           <Text variant="small" color="secondary" grow={wide}>
             {t('psychologists.review.sentOn', { date: format.dayOf(submittedAt, 'withYear') })}
           </Text>
-          <StatusTags status={status} hasRevision={hasRevision} grow={wide} />
+          <ApplicationTags status={status} hasRevision={hasRevision} grow={wide} />
         </Details>
         <Icon name="chevron-forward" size={18} color="secondary" />
       </Row>

@@ -36,7 +36,7 @@ const SeriesCard = ({ series }) => {
       </Row>
       {!ending && <ActionFailure error={decision.error} />}
       {requested && !isClient ? (
-        <Row gap="sm">
+        <Row gap="sm" wrap>
           <Button small grow label={t('booking.series.accept')} {...choiceButton('accept')} />
           <Button
             small
@@ -47,7 +47,7 @@ const SeriesCard = ({ series }) => {
           />
         </Row>
       ) : (
-        <Row justify="space-between">
+        <Row justify="space-between" wrap>
           <Tag
             tone={requested ? 'warning' : 'success'}
             label={t(`booking.series.status.${series.status}`)}

@@ -28,7 +28,7 @@ const MenuRow = ({
   return (
     <Tappable aria-busy={busy} onPress={() => !busy && onPress()} style={styles.row} {...props}>
       {icon && <IconDisc icon={icon} size={36} tone={danger ? 'danger' : 'info'} square />}
-      <Stack gap="none" grow>
+      <Stack gap="none" atLeast={108}>
         <Text color={danger ? 'danger' : 'text'}>{label}</Text>
         {hint && (
           <Text variant="small" color="secondary">
@@ -44,6 +44,7 @@ const MenuRow = ({
 const useStyles = themedStyles(colors => ({
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     gap: space.md,
     paddingHorizontal: space.lg,

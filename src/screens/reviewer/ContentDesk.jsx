@@ -3,7 +3,7 @@ import { useDeskItems } from '../../api/services/contentDesk.js';
 import ContentCard from '../../components/content/ContentCard.jsx';
 import NoMatches from '../../components/content/NoMatches.jsx';
 import { languageOptions } from '../../components/content/options.js';
-import StatusTags from '../../components/contentDesk/StatusTags.jsx';
+import ItemTags from '../../components/contentDesk/ItemTags.jsx';
 import ChipsField from '../../components/forms/ChipsField.jsx';
 import Columns from '../../components/layout/Columns.jsx';
 import List from '../../components/layout/List.jsx';
@@ -76,7 +76,7 @@ const ContentDesk = ({ navigation }) => {
         empty={empty}
         renderItem={item => (
           <ContentCard item={item} opens="ContentEditor">
-            <StatusTags item={item} />
+            <ItemTags item={item} />
           </ContentCard>
         )}
       />

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useItemToEdit } from '../../api/services/contentDesk.js';
 import EditorButtons from '../../components/contentDesk/EditorButtons.jsx';
 import EditorPanes from '../../components/contentDesk/EditorPanes.jsx';
-import StatusTags from '../../components/contentDesk/StatusTags.jsx';
+import ItemTags from '../../components/contentDesk/ItemTags.jsx';
 import WithdrawButtons from '../../components/contentDesk/WithdrawButtons.jsx';
 import DiscardGuard from '../../components/forms/DiscardGuard.jsx';
 import Loaded from '../../components/layout/Loaded.jsx';
@@ -24,7 +24,7 @@ const Editor = ({ opened }) => {
       <DiscardGuard form={{ dirty: form.dirty }} />
       {item && (
         <Row justify="space-between" wrap>
-          <StatusTags item={item} />
+          <ItemTags item={item} />
           <WithdrawButtons editor={editor} />
         </Row>
       )}

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Row, Tag } from '../ui/index.js';
 
-const StatusTags = ({ item: { status, modelWritten } }) => {
+const ItemTags = ({ item: { status, modelWritten } }) => {
   const { t } = useTranslation();
   return (
     <Row gap="xs" wrap>
@@ -14,4 +14,4 @@ const StatusTags = ({ item: { status, modelWritten } }) => {
   );
 };
 
-export default StatusTags;
+export default ItemTags;

@@ -8,7 +8,7 @@ const STATUS_TONES = {
   suspended: 'danger',
 };
 
-const StatusTags = ({ status, hasRevision, ...row }) => {
+const ApplicationTags = ({ status, hasRevision, ...row }) => {
   const { t } = useTranslation();
   return (
     <Row gap="xs" wrap {...row}>
@@ -18,4 +18,4 @@ const StatusTags = ({ status, hasRevision, ...row }) => {
   );
 };
 
-export default StatusTags;
+export default ApplicationTags;
