@@ -1,5 +1,9 @@
+import { setTimeout as pause } from 'node:timers/promises';
 import { Logger, run } from 'graphile-worker';
 import { features } from './features.js';
+
+const BUSY_SHARE = 0.9;
+const GIVE_WAY_MS = 100;
 
 /** Does the work that has come due. One failing sweep does not hold up the others. */
 export const sweep = async services => {
@@ -29,7 +33,14 @@ const asJob = (services, task) => async (payload, helpers) => {
   }
 };
 
-export const workerOptions = services => {
+// Jobs share the thread with requests, for which people are waiting.
+const asYieldingJob = (services, task) => async (payload, helpers) => {
+  const before = performance.eventLoopUtilization();
+  await asJob(services, task)(payload, helpers);
+  if (performance.eventLoopUtilization(before).utilization > BUSY_SHARE) await pause(GIVE_WAY_MS);
+};
+
+export const workerOptions = (services, jobOf = asJob) => {
   const tasks = Object.assign({ sweep }, ...features.map(feature => feature.tasks));
   return {
     pgPool: services.db.pool,
@@ -37,10 +48,10 @@ export const workerOptions = services => {
     noHandleSignals: true,
     concurrency: 4,
     taskList: Object.fromEntries(
-      Object.entries(tasks).map(([name, task]) => [name, asJob(services, task)]),
+      Object.entries(tasks).map(([name, task]) => [name, jobOf(services, task)]),
     ),
   };
 };
 
 export const startJobs = services =>
-  run({ ...workerOptions(services), crontab: '* * * * * sweep ?max=1&priority=-1' });
+  run({ ...workerOptions(services, asYieldingJob), crontab: '* * * * * sweep ?max=1&priority=-1' });

@@ -10,7 +10,7 @@ export const insertReminders = (db, appointmentId, reminders) =>
     )`);
 
 export const deleteReminders = (db, appointments) =>
-  db.run(
+  db.send(
     sql`DELETE FROM reminders WHERE appointment_id = ANY (${appointments.map(({ id }) => id)})`,
   );
 
