@@ -48,6 +48,6 @@ export const settleSessionsEndedBy = (db, endedBy, now) =>
     UPDATE appointments SET updated_at = ${now}, status = CASE
       WHEN client_joined_at IS NOT NULL AND psychologist_joined_at IS NOT NULL THEN 'completed'
       ELSE 'no_show' END
-    WHERE id IN (
+    WHERE id = ANY (ARRAY(
       SELECT id FROM appointments WHERE status = 'booked' AND ends_at <= ${endedBy}
-      LIMIT 2000 FOR NO KEY UPDATE SKIP LOCKED)`);
+      ORDER BY ends_at LIMIT 2000 FOR NO KEY UPDATE SKIP LOCKED))`);
