@@ -37,7 +37,7 @@ const Waiting = ({ situation, peer, compact }) => {
       style={[StyleSheet.absoluteFill, styles.cover]}
     >
       {!compact && <Portrait peer={peer} />}
-      <Text variant="subheading" color="onStage" center>
+      <Text variant="subheading" color="onStage" center style={styles.title}>
         {title}
       </Text>
       <Text variant="small" color="secondary" center style={styles.hint}>
@@ -59,6 +59,7 @@ const useStyles = themedStyles(colors => ({
     height: 148,
   },
   halo: { borderRadius: radius.pill, backgroundColor: colors.accent, opacity: 0.2 },
+  title: { flexShrink: 0 },
   hint: { maxWidth: 320 },
 }));
 

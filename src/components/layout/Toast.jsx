@@ -38,7 +38,7 @@ const Message = ({ toast }) => {
   };
 
   return (
-    <Row gap="sm" style={[styles.toast, { borderLeftColor: useColors()[ink] }]}>
+    <Row gap="sm" style={[styles.toast, { borderColor: useColors()[ink] }]}>
       <Icon name={TONE_ICONS[tone]} size={22} color={ink} />
       <Text variant="smallStrong" grow>
         {message}
@@ -84,7 +84,6 @@ const useStyles = themedStyles(colors => ({
     borderRadius: 14,
     borderWidth: 1,
     borderLeftWidth: 4,
-    borderColor: colors.track,
     backgroundColor: colors.card,
     ...shadows.large,
   },
