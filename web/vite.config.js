@@ -50,6 +50,8 @@ export default defineConfig({
     rolldownOptions: {
       // react-native-progress ships JSX in .js files.
       moduleTypes: { '.js': 'jsx' },
+      // Lets a component that only later screens take from ui/index.js wait for them.
+      treeshake: { moduleSideEffects: [{ test: /components.ui/, sideEffects: false }] },
       // What every start needs goes in one file, which compresses better than thirty.
       output: { codeSplitting: { groups: [{ name: 'app', tags: ['$initial'] }] } },
     },

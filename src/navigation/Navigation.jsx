@@ -3,7 +3,7 @@ import {
   NavigationContainer,
   useNavigationContainerRef,
 } from '@react-navigation/native';
-import { Suspense, useMemo, useState } from 'react';
+import { Suspense, useMemo } from 'react';
 import { Platform, View } from 'react-native';
 import Toast from '../components/layout/Toast.jsx';
 import { useWideWindow } from '../hooks/useWideWindow.js';
@@ -12,17 +12,9 @@ import { useAccount } from '../store/account.js';
 import { useCurtain } from '../store/curtain.js';
 import { themedStyles, useColors } from '../theme/index.js';
 import { useAudience } from './audiences.js';
-import { LINKS, overlaysFor, SCREENS, tabsFor } from './screenMap.js';
+import { LINKS, overlaysFor, tabsFor } from './screenMap.js';
 import ScreenStack from './ScreenStack.jsx';
 import SideRail from './SideRail.jsx';
-
-const placeOf = state => {
-  const tabs = state?.routes.find(route => route.name === 'Tabs')?.state;
-  return {
-    tab: tabs?.routes[tabs.index ?? 0].name,
-    immersive: SCREENS.find(({ name }) => name === state?.routes[state.index].name)?.immersive,
-  };
-};
 
 const Navigation = () => {
   const styles = useStyles();
@@ -31,8 +23,6 @@ const Navigation = () => {
   const userId = useAccount(account => account.user?.id);
   const hidden = useCurtain(curtain => curtain.drawn);
   const container = useNavigationContainerRef();
-  const [place, setPlace] = useState({});
-  const notePlace = () => setPlace(placeOf(container.getRootState()));
 
   const linking = useMemo(() => ({ prefixes: ['alento://', ports.serverUrl], config: LINKS }), []);
   const theme = useMemo(
@@ -40,7 +30,7 @@ const Navigation = () => {
     [page],
   );
   const tabs = tabsFor(audience);
-  const showsRail = useWideWindow() && tabs.length > 0 && !place.immersive;
+  const showsRail = useWideWindow() && tabs.length > 0;
 
   return (
     // The window's title stays "Alento": a shared browser's history should not tell where one went.
@@ -49,11 +39,9 @@ const Navigation = () => {
       linking={linking}
       theme={theme}
       documentTitle={{ enabled: false }}
-      onReady={notePlace}
-      onStateChange={notePlace}
     >
       <View aria-hidden={hidden} style={[styles.window, hidden && styles.hidden]}>
-        {showsRail && <SideRail tabs={tabs} current={place.tab ?? tabs[0].name} />}
+        {showsRail && <SideRail tabs={tabs} container={container} />}
         <ScreenStack audience={audience} userId={userId} />
       </View>
       {overlaysFor(audience).map(({ component: Overlay }, index) => (

@@ -5,16 +5,20 @@ import { Logo, Stack } from '../components/ui/index.js';
 import { useOpenTab } from '../hooks/useRoutes.js';
 import { radius, space, themedStyles } from '../theme/index.js';
 import TabLink from './TabLink.jsx';
+import { usePlace } from './usePlace.js';
 
-const SideRail = ({ tabs, current }) => {
+const SideRail = ({ tabs, container }) => {
   const { t } = useTranslation();
   const styles = useStyles();
   const openTab = useOpenTab();
+  const insets = useSafeAreaInsets();
+  const { tab: current = tabs[0].name, immersive } = usePlace(container);
+  if (immersive) return null;
   return (
     <View
       role="navigation"
       aria-label={t('common.mainMenu')}
-      style={[styles.rail, { paddingTop: useSafeAreaInsets().top }]}
+      style={[styles.rail, { paddingTop: insets.top }]}
     >
       <View style={styles.logo}>
         <Logo />
