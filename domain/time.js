@@ -18,7 +18,9 @@ export const toIso = instant => new Date(instant).toISOString();
 
 /** The zone's name in its proper spelling, or null when there is no such zone. */
 export const knownZone = name => moment.tz.zone(name)?.name ?? null;
-export const deviceZone = () => moment.tz.guess(true) ?? 'UTC';
+// Not moment's guess, which names a city, and so a country, for a device that is simply on UTC.
+export const deviceZone = () =>
+  knownZone(Intl.DateTimeFormat().resolvedOptions().timeZone) ?? 'UTC';
 export const countriesOfZone = zone => moment.tz.zone(zone).countries();
 export const inhabitedZones = () =>
   [...new Set(moment.tz.countries().flatMap(country => moment.tz.zonesForCountry(country)))].sort();
