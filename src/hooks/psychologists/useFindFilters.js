@@ -1,6 +1,6 @@
 import { SPECIALTIES } from '@alento/domain/vocabulary.js';
 import { useNavigation, useRoute } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { startTransition, useEffect, useState } from 'react';
 import { useSearchText } from '../useSearchText.js';
 
 const onlySpecialty = specialty => ({
@@ -26,7 +26,8 @@ export const useFindFilters = () => {
   return {
     search,
     filters,
-    change: changes => setFilters(current => ({ ...current, ...changes })),
+    // The sheet closes first, and the list follows.
+    change: changes => startTransition(() => setFilters(current => ({ ...current, ...changes }))),
     swapSearchFor: specialty => {
       setFilters(current => ({ ...current, specialty: [...current.specialty, specialty] }));
       setText('');
