@@ -1,5 +1,6 @@
-import AxeBuilder from '@axe-core/playwright';
+import { readFileSync } from 'node:fs';
 
+const AXE = readFileSync(new URL(import.meta.resolve('axe-core/axe.min.js')), 'utf8');
 const WCAG_22_AA = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 
 /** Waits until the screen has its title and nothing on it is loading. */
@@ -16,11 +17,12 @@ export const settled = async page => {
 };
 
 export const axeFindings = async page => {
-  const { violations } = await new AxeBuilder({ page })
-    .setLegacyMode()
-    .options({ resultTypes: ['violations'] })
-    .withTags(WCAG_22_AA)
-    .analyze();
+  // Loading axe takes longer than running it, so a page gets it once.
+  if (await page.evaluate(() => !window.axe)) await page.evaluate(AXE);
+  const violations = await page.evaluate(
+    async runOnly => (await window.axe.run({ runOnly, resultTypes: ['violations'] })).violations,
+    WCAG_22_AA,
+  );
   return violations.flatMap(({ id, nodes }) =>
     nodes.map(node => `${id}: ${node.html.replace(/ class="[^"]*"/g, '').slice(0, 160)}`),
   );
