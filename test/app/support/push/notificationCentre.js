@@ -46,5 +46,11 @@ Object.assign(NativeModules, {
   },
 });
 
-// A phone has WebSocket; Node 20 does not.
-globalThis.WebSocket = WebSocket;
+// A phone has WebSocket; Node 20 does not. A phone's also reports a failure by closing, where ws
+// would throw unless somebody listens for errors.
+globalThis.WebSocket = class extends WebSocket {
+  constructor(address) {
+    super(address);
+    this.on('error', () => this.terminate());
+  }
+};
