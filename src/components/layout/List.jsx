@@ -6,6 +6,7 @@ import { space } from '../../theme/index.js';
 import { Button, Row, Stack } from '../ui/index.js';
 import ActionFailure from './ActionFailure.jsx';
 import { columnStyle, useBottomClearance } from './column.js';
+import ListCell from './ListCell.jsx';
 import Loaded from './Loaded.jsx';
 
 // Recycled rows leave their place in the document, which scrambles the keyboard's order.
@@ -79,6 +80,7 @@ const List = ({
       data={inRowsOf(columns, items)}
       keyExtractor={([first]) => first.id}
       renderItem={renderRow}
+      CellRendererComponent={ListCell}
       ListHeaderComponent={
         <Stack style={[column, styles.top, header && styles.header]}>{header}</Stack>
       }
